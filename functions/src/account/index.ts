@@ -1,0 +1,5 @@
+import type { GetContext } from '../serverContext';
+
+export function createAccountFunctions(_getContext: GetContext) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { GetContext } from '../serverContext';
+
+export function createEditorFunctions(_getContext: GetContext) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { GetContext } from '../serverContext';
+
+export function createForumFunctions(_getContext: GetContext) {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type HttpClient = object;
+
+export function createHttpClient(options: { allowedPrivateAddresses: string[] }): HttpClient {
+  return options;
+}

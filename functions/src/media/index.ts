@@ -1,0 +1,5 @@
+import type { GetContext } from '../serverContext';
+
+export function createMediaFunctions(_getContext: GetContext) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { GetContext } from '../serverContext';
+
+export function createModerationFunctions(_getContext: GetContext) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { GetContext } from '../serverContext';
+
+export function createPageFunctions(_getContext: GetContext) {
+  return {};
+}
