@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+
+const TYPING_DELAY_MS = 300;
+
+/** `value`, once it has stopped changing. Keeps a search from costing reads on every key. */
+export function useDebouncedValue<Value>(value: Value): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), TYPING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+
+  return debouncedValue;
+}

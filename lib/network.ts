@@ -1,0 +1,38 @@
+import NetInfo from '@react-native-community/netinfo';
+import { onlineManager } from '@tanstack/react-query';
+import type { Firestore } from 'firebase/firestore';
+import { createStore } from 'zustand/vanilla';
+
+import { restartConnection } from './firebase/connection';
+
+export interface NetworkState {
+  isOnline: boolean;
+  /** Wi-Fi or Ethernet. False until the connection type is known. */
+  isWifi: boolean;
+}
+
+export const networkStore = createStore<NetworkState>(() => ({ isOnline: true, isWifi: false }));
+
+export class OfflineError extends Error {}
+
+export function assertOnline(): void {
+  if (!networkStore.getState().isOnline) throw new OfflineError('NetInfo reports no connection');
+}
+
+/** Keeps `networkStore`, TanStack Query and Firestore in step with NetInfo until it is stopped. */
+export function monitorNetwork(firestore: Firestore): () => void {
+  // NetInfo otherwise probes a Google host on iOS.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  let previous: NetworkState | undefined;
+  return NetInfo.addEventListener(({ isConnected, type }) => {
+    const isOnline = isConnected !== false;
+    const isWifi = isOnline && (type === 'wifi' || type === 'ethernet');
+    const hasNewLink = previous && isOnline && (!previous.isOnline || previous.isWifi !== isWifi);
+    previous = { isOnline, isWifi };
+
+    if (hasNewLink) void restartConnection(firestore);
+    networkStore.setState(previous);
+    onlineManager.setOnline(isOnline);
+  });
+}
