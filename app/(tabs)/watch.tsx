@@ -1,0 +1,9 @@
+import { TabScreen } from '@/components/navigation';
+import { useLocale } from '@/hooks/useLocale';
+
+export { ScreenErrorBoundary as ErrorBoundary } from '@/components/navigation';
+
+export default function WatchScreen() {
+  const { t } = useLocale();
+  return <TabScreen title={t('navigation.tabs.watch')} />;
+}

@@ -1,0 +1,3 @@
+export { Artwork, pickGradient } from './Artwork';
+export { CopticCross } from './CopticCross';
+export { PatternedGradient } from './PatternedGradient';

@@ -1,0 +1,3 @@
+export function HymnEncyclopedia() {
+  return null;
+}

@@ -1,0 +1,22 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_MARGIN, spacing } from '@/constants/layout';
+
+/** The `footer` of a screen: its main button, composer or player, above the home indicator. */
+export function ScreenFooter({
+  style,
+  children,
+}: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }, style]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm },
+});

@@ -1,0 +1,12 @@
+export { HeaderActions } from './HeaderActions';
+export { NotFoundScreen } from './NotFoundScreen';
+export { PagedList } from './PagedList';
+export { ScreenErrorBoundary } from './ScreenErrorBoundary';
+export { ScreenFooter } from './ScreenFooter';
+export { ScreenFrame } from './ScreenFrame';
+export { ScreenList } from './ScreenList';
+export { ScreenScrollView } from './ScreenScrollView';
+export { StackScreen } from './StackScreen';
+export { TabBar } from './TabBar';
+export { TabScreen } from './TabScreen';
+export { goBack } from './goBack';

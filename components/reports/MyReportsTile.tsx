@@ -1,0 +1,3 @@
+export function MyReportsTile() {
+  return null;
+}

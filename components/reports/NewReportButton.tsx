@@ -1,0 +1,3 @@
+export function NewReportButton() {
+  return null;
+}
