@@ -1,0 +1,10 @@
+import { startLoopbackBackend } from '../backend/startBackend';
+import { runProgram } from './runCommand';
+
+/** Runs Jest with one backend per worker, because every test starts from an empty database. */
+export async function runJest(args: string[], workerCount: number): Promise<void> {
+  const addresses = await Promise.all(Array.from({ length: workerCount }, startLoopbackBackend));
+  await runProgram('jest', [`--maxWorkers=${workerCount}`, ...args], {
+    NAQOUS_BACKEND_ADDRESSES: JSON.stringify(addresses),
+  });
+}

@@ -1,0 +1,12 @@
+import { availableParallelism } from 'node:os';
+
+import { runCommand } from './runCommand';
+import { runJest } from './runJest';
+
+const MAX_WORKER_COUNT = 4;
+
+// Arguments select a few files, which one backend runs sooner than several can start.
+const args = process.argv.slice(2);
+const workerCount = args.length > 0 ? 1 : Math.min(availableParallelism(), MAX_WORKER_COUNT);
+
+void runCommand(() => runJest(args, workerCount));

@@ -1,0 +1,5 @@
+import { disabledPushService } from '@/lib/push/pushService';
+
+export function createFakePushService() {
+  return disabledPushService;
+}

@@ -1,0 +1,5 @@
+import { Router } from 'express';
+
+export function createFeedRouter(_mediaOrigin: string): Router {
+  return Router();
+}

@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Paths } from 'expo-file-system';
+import { getReactNativePersistence } from 'firebase/auth';
+
+import { AppRoot } from '@/AppRoot';
+import { NativePdfViewer } from '@/components/hymns/NativePdfViewer';
+
+import { DEV_PORTS } from './backend/address';
+import { createDevServices } from './createDevServices';
+
+// The emulators run on the machine that serves this bundle.
+const host = new URL(`http://${Constants.expoConfig?.hostUri}`).hostname;
+
+const services = {
+  ...createDevServices({ host, ports: DEV_PORTS }, getReactNativePersistence(AsyncStorage)),
+  PdfViewer: NativePdfViewer,
+  documentDirectoryUri: Paths.document.uri,
+};
+const routes = require.context('../app');
+
+registerRootComponent(() => <AppRoot services={services} routes={routes} />);

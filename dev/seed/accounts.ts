@@ -1,0 +1,46 @@
+import type { User } from '@/domain/account/user';
+import type { AdminClients } from '@/functions/src/serverContext';
+
+export const TEST_PASSWORD = 'naqous-dev';
+
+export interface Login extends Partial<User> {
+  id: string;
+  email: string;
+  displayName: string;
+}
+
+export const TEST_LOGINS = {
+  member: { id: 'seed-member', email: 'member@naqous.example', displayName: 'Mariam' },
+  otherMember: { id: 'seed-other-member', email: 'other@naqous.example', displayName: 'مينا' },
+  editor: {
+    id: 'seed-editor',
+    email: 'editor@naqous.example',
+    displayName: 'Verena',
+    role: 'editor',
+  },
+} satisfies Record<string, Login>;
+
+/** Creates a verified account with its profile, as sign-up and the editor grant would. */
+export async function createAccount(
+  { auth, firestore }: AdminClients,
+  { email, ...profile }: Login,
+): Promise<void> {
+  const { id, displayName, role = 'member' } = profile;
+  await auth.createUser({ uid: id, email, password: TEST_PASSWORD, emailVerified: true });
+  if (role === 'editor') await auth.setCustomUserClaims(id, { editor: true });
+
+  const user: User = {
+    authId: id,
+    role,
+    lang: 'en',
+    country: 'EG',
+    createdAt: new Date(),
+    ...profile,
+  };
+  await firestore.doc(`users/${id}`).set(user);
+  await firestore.doc(`publicProfiles/${id}`).set({ displayName });
+}
+
+export async function seedAccounts(clients: AdminClients): Promise<void> {
+  for (const login of Object.values(TEST_LOGINS)) await createAccount(clients, login);
+}

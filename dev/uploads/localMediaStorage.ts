@@ -1,0 +1,5 @@
+import type { MediaStorage } from '@/functions/src/media/mediaStorage';
+
+export function createLocalMediaStorage(mediaOrigin: string): MediaStorage {
+  return { mediaOrigin };
+}

@@ -1,0 +1,5 @@
+import { Router } from 'express';
+
+export function createUploadRouter(): Router {
+  return Router();
+}

@@ -1,0 +1,1 @@
+export const fileSystemModule = { Paths: { document: { uri: 'file:///documents/' } } };

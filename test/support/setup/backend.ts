@@ -1,0 +1,5 @@
+import { clearBackend } from '@/dev/backend/clearBackend';
+
+import { backendAddress } from '../backend';
+
+beforeEach(() => clearBackend(backendAddress));

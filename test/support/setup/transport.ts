@@ -1,0 +1,20 @@
+// The React Native build of Firebase needs XMLHttpRequest. Keep-alive is off for it and for fetch,
+// because a request on a socket that the emulator has just closed stalls.
+import { Agent } from 'node:http';
+
+import NodeXmlHttpRequest from 'xhr2';
+
+NodeXmlHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
+
+globalThis.XMLHttpRequest = class extends NodeXmlHttpRequest {
+  send(body) {
+    super.send(body || undefined);
+  }
+};
+
+const nodeFetch = globalThis.fetch;
+globalThis.fetch = (resource, options = {}) => {
+  const headers = new Headers(options.headers ?? resource.headers);
+  headers.set('Connection', 'close');
+  return nodeFetch(resource, { ...options, headers });
+};
