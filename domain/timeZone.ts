@@ -1,8 +1,30 @@
 import * as z from 'zod';
 
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+const dateTimeFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** Throws a `RangeError` for an unknown `timeZone`. */
+function getDateTimeFormat(timeZone: string): Intl.DateTimeFormat {
+  const format =
+    dateTimeFormats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      hour12: false,
+    });
+  dateTimeFormats.set(timeZone, format);
+  return format;
+}
+
 function isTimeZone(timeZone: string): boolean {
   try {
-    Intl.DateTimeFormat('en-US', { timeZone });
+    getDateTimeFormat(timeZone);
     return true;
   } catch {
     return false;
@@ -11,3 +33,51 @@ function isTimeZone(timeZone: string): boolean {
 
 /** An IANA time zone name, such as `Africa/Cairo`. */
 export const timeZoneSchema = z.string().min(1).refine(isTimeZone);
+
+/** Parses formatted text, because `formatToParts` and `longOffset` are unreliable on Hermes. */
+function getUtcOffsetMs(epochMs: number, timeZone: string): number {
+  const text = getDateTimeFormat(timeZone).format(epochMs);
+  const [month = NaN, day, year = NaN, hour = NaN, minute] = text.split(/\D+/).map(Number);
+  // With `hour12: false`, some engines write midnight as hour 24.
+  const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute);
+  return wallClockMs - Math.floor(epochMs / MINUTE_MS) * MINUTE_MS;
+}
+
+/** What a calendar and a clock show in some time zone. */
+interface WallClock {
+  /** `YYYY-MM-DD`. */
+  isoDate: string;
+  /** `HH:mm`. */
+  clockTime: string;
+}
+
+export function toWallClock(instant: Date, timeZone: string): WallClock {
+  const epochMs = instant.getTime();
+  const text = new Date(epochMs + getUtcOffsetMs(epochMs, timeZone)).toISOString();
+  return { isoDate: text.slice(0, 10), clockTime: text.slice(11, 16) };
+}
+
+/**
+ * A `clockTime` that a change of the clocks repeats gives its first instant. One that the change
+ * skips moves forward by the length of the gap.
+ */
+export function toInstant({ isoDate, clockTime }: WallClock, timeZone: string): Date {
+  const wallClockMs = Date.parse(`${isoDate}T${clockTime}:00Z`);
+  const offsetBeforeMs = getUtcOffsetMs(wallClockMs - DAY_MS, timeZone);
+  const isInEffect = (offsetMs: number) =>
+    getUtcOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs;
+  if (isInEffect(offsetBeforeMs)) return new Date(wallClockMs - offsetBeforeMs);
+
+  const offsetAfterMs = getUtcOffsetMs(wallClockMs + DAY_MS, timeZone);
+  return new Date(wallClockMs - (isInEffect(offsetAfterMs) ? offsetAfterMs : offsetBeforeMs));
+}
+
+/** Adds `dayCount` days to a `YYYY-MM-DD` date, whatever the device's time zone. */
+export function shiftIsoDate(isoDate: string, dayCount: number): string {
+  return new Date(Date.parse(isoDate) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Sunday is 0. */
+export function getWeekday(isoDate: string): number {
+  return new Date(isoDate).getUTCDay();
+}

@@ -43,6 +43,12 @@ export const scheduleSlotSchema = z.object({
 });
 export type ScheduleSlot = z.infer<typeof scheduleSlotSchema>;
 
+/** `stationSchedules/{stationId}`: a copy of the station's slots by id, which costs one read. */
+export const stationScheduleSchema = z.object({
+  id: idSchema,
+  slots: z.record(z.string(), scheduleSlotSchema).default({}),
+});
+
 export const episodeSchema = z.object({
   id: idSchema,
   stationId: idSchema,
