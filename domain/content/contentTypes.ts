@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 
 import { dailyEntrySchema } from '../daily/schemas';
 import { forumSchema } from '../forums/schemas';
@@ -31,3 +31,13 @@ export const CONTENT_SCHEMAS = {
 export type ContentType = keyof typeof CONTENT_SCHEMAS;
 export type ContentItem<Type extends ContentType> = z.output<(typeof CONTENT_SCHEMAS)[Type]>;
 export type ContentInput<Type extends ContentType> = z.input<(typeof CONTENT_SCHEMAS)[Type]>;
+
+/** An item of any content type, for code that treats them all alike. */
+export type ContentRecord = { id: string } & Record<string, unknown>;
+
+export const contentTypeSchema = z.enum(Object.keys(CONTENT_SCHEMAS) as ContentType[]);
+
+export function getContentSchema<Type extends ContentType>(contentType: Type) {
+  // TypeScript cannot relate the schema under a generic key to the item type under the same key.
+  return CONTENT_SCHEMAS[contentType] as unknown as z.ZodType<ContentItem<Type>>;
+}

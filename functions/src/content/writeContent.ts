@@ -1,54 +1,76 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import type * as z from 'zod';
 
-import { splitIntoChunks } from '@/domain/collections';
+import { splitIntoBatches } from '@/domain/collections';
 import {
-  CONTENT_SCHEMAS,
+  getContentSchema,
   type ContentInput,
   type ContentItem,
   type ContentType,
 } from '@/domain/content/contentTypes';
-import { parseDocument } from '@/domain/documents';
+import { parseDocuments } from '@/domain/documents';
 
-import { HYMN_PROJECTIONS } from '../hymns/projections';
-import { NEWS_PROJECTIONS } from '../news/projections';
-import { RADIO_PROJECTIONS } from '../radio/projections';
-import { SERMON_PROJECTIONS } from '../sermons/projections';
-import type { Projection } from './projection';
+import { stageChanges } from './contentWrites';
+import type { ContentChange } from './projection';
 
-const ITEMS_PER_BATCH = 200;
+// An item has up to six writes, and all of them must fit in the same commit.
+const COMMIT_LIMITS = { maxItemCount: 64, maxJsonLength: 2_000_000 };
 
-const PROJECTIONS: { [Type in ContentType]?: Projection<ContentItem<Type>> } = {
-  ...HYMN_PROJECTIONS,
-  ...NEWS_PROJECTIONS,
-  ...RADIO_PROJECTIONS,
-  ...SERMON_PROJECTIONS,
-};
+/** The items that exist among `ids`, by id. */
+export async function readContent<Type extends ContentType>(
+  firestore: Firestore,
+  contentType: Type,
+  ids: string[],
+): Promise<Map<string, ContentItem<Type>>> {
+  if (ids.length === 0) return new Map();
+  const references = [...new Set(ids)].map((id) => firestore.doc(`${contentType}/${id}`));
+  const items = parseDocuments(
+    await firestore.getAll(...references),
+    getContentSchema(contentType),
+  );
+  return new Map(items.map((item) => [item.id, item]));
+}
 
-/** Creates or replaces items, each in the same batch as its derived documents. */
+export async function commitChanges<Type extends ContentType>(
+  firestore: Firestore,
+  contentType: Type,
+  changes: ContentChange<ContentItem<Type>>[],
+): Promise<void> {
+  for (const chunk of splitIntoBatches(changes, COMMIT_LIMITS)) {
+    const batch = firestore.batch();
+    await stageChanges(firestore, batch, contentType, chunk);
+    await batch.commit();
+  }
+}
+
+/** Creates or replaces items, each in the same commit as its derived documents. */
 export async function writeContent<Type extends ContentType>(
   firestore: Firestore,
   contentType: Type,
   inputs: ContentInput<Type>[],
 ): Promise<void> {
-  const schema = CONTENT_SCHEMAS[contentType] as unknown as z.ZodType<ContentItem<Type>>;
-  const collection = firestore.collection(contentType);
+  const items = inputs.map((input) => getContentSchema(contentType).parse(input));
+  const storedItems = await readContent(
+    firestore,
+    contentType,
+    items.map((item) => item.id),
+  );
+  await commitChanges(
+    firestore,
+    contentType,
+    items.map((after) => ({ before: storedItems.get(after.id), after })),
+  );
+}
 
-  for (const chunk of splitIntoChunks(inputs, ITEMS_PER_BATCH)) {
-    const items = chunk.map((input) => schema.parse(input));
-    const snapshots = await firestore.getAll(...items.map((item) => collection.doc(item.id)));
-    const changes = snapshots.map((snapshot, index) => ({
-      before: parseDocument(snapshot, schema),
-      after: items[index],
-    }));
-
-    const batch = firestore.batch();
-    for (const item of items) batch.set(collection.doc(item.id), item);
-    for (const write of (await PROJECTIONS[contentType]?.(firestore, changes)) ?? []) {
-      const reference = firestore.doc(write.path);
-      if (write.operation === 'delete') batch.delete(reference);
-      else batch.set(reference, write.data, { merge: write.operation === 'merge' });
-    }
-    await batch.commit();
-  }
+/** Deletes items with their derived documents. */
+export async function deleteContent(
+  firestore: Firestore,
+  contentType: ContentType,
+  ids: string[],
+): Promise<void> {
+  const storedItems = await readContent(firestore, contentType, ids);
+  await commitChanges(
+    firestore,
+    contentType,
+    [...storedItems.values()].map((before) => ({ before })),
+  );
 }
