@@ -38,6 +38,19 @@ export const newsItemSchema = z.object({
 });
 export type NewsItem = z.infer<typeof newsItemSchema>;
 
+/** A document in `newsHeadlines`: what a list shows of the news item with the same id. */
+export const headlineSchema = newsItemSchema.pick({
+  id: true,
+  section: true,
+  lang: true,
+  title: true,
+  imageUrl: true,
+  publishedAt: true,
+  source: true,
+  sourceName: true,
+});
+export type Headline = z.infer<typeof headlineSchema>;
+
 export const feedSchema = z.object({
   id: idSchema,
   name: titleSchema,

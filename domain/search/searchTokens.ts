@@ -39,6 +39,11 @@ export function buildSearchTokens(text: string): string[] {
   return [...new Set(splitFoldedWords(text).flatMap(listWordForms).flatMap(listPrefixes))];
 }
 
+/** The `tokens` field of a search entry: a query is one equality filter on it per query token. */
+export function buildTokenMap(texts: (string | undefined)[]): Record<string, true> {
+  return Object.fromEntries(buildSearchTokens(texts.join(' ')).map((token) => [token, true]));
+}
+
 /** A text matches when `buildSearchTokens` gives it every one of these tokens. */
 export function parseSearchQuery(text: string): string[] {
   const tokens = splitFoldedWords(text).map((word) =>
