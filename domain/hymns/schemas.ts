@@ -16,6 +16,8 @@ export type Season = z.infer<typeof seasonSchema>;
 /** Verses are separated by an empty line. */
 const hymnTextSchema = createOptionalTextSchema(60_000);
 
+export const MAX_HYMN_SORT_ORDER = 9999;
+
 export const hymnSchema = z.object({
   id: idSchema,
   seasonId: idSchema,
@@ -29,6 +31,8 @@ export const hymnSchema = z.object({
   mapType: z.enum(['image', 'pdf']).default('image'),
   lessonVideoUrls: z.array(webUrlSchema).max(50).default([]),
   inCourse: z.boolean().default(false),
+  /** The position in its season's list. Hymns without one follow, by title. */
+  sortOrder: z.int().min(0).max(MAX_HYMN_SORT_ORDER).optional(),
 });
 export type Hymn = z.infer<typeof hymnSchema>;
 
