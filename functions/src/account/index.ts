@@ -1,5 +1,11 @@
-import type { GetContext } from '../serverContext';
+import { CREATE_PROFILE } from '@/domain/account/contracts';
 
-export function createAccountFunctions(_getContext: GetContext) {
-  return {};
+import { authorizeAccount, defineCallable } from '../callables';
+import type { GetContext } from '../serverContext';
+import { createProfile } from './profiles';
+
+export function createAccountFunctions(getContext: GetContext) {
+  return {
+    ...defineCallable(getContext, CREATE_PROFILE, authorizeAccount, createProfile),
+  };
 }

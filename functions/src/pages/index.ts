@@ -1,5 +1,8 @@
-import type { GetContext } from '../serverContext';
+import { onRequest } from 'firebase-functions/https';
 
-export function createPageFunctions(_getContext: GetContext) {
-  return {};
+import type { GetContext } from '../serverContext';
+import { createPageApp } from './pageApp';
+
+export function createPageFunctions(getContext: GetContext) {
+  return { pages: onRequest({ invoker: 'public' }, createPageApp(getContext)) };
 }

@@ -1,0 +1,30 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CopticCross, PatternedGradient } from '@/components/brand';
+import { Text } from '@/components/ui';
+import { radius, spacing } from '@/constants/layout';
+
+interface WelcomeCardProps {
+  title: string;
+  message: string;
+}
+
+export function WelcomeCard({ title, message, children }: PropsWithChildren<WelcomeCardProps>) {
+  return (
+    <PatternedGradient gradient="annual" style={styles.card}>
+      <CopticCross size={64} />
+      <Text variant="section" align="center" role="heading">
+        {title}
+      </Text>
+      <Text variant="secondary" color="textMuted" align="center">
+        {message}
+      </Text>
+      {children}
+    </PatternedGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl, borderRadius: radius.lg },
+});

@@ -1,0 +1,35 @@
+import { HttpsError } from 'firebase-functions/https';
+
+import type { NewProfile } from '@/domain/account/contracts';
+import type { User } from '@/domain/account/user';
+
+import type { AdminClients } from '../serverContext';
+
+/** Does nothing when the profile exists, so that an interrupted sign-up can be repeated. */
+export async function createProfile(
+  { auth, firestore }: AdminClients,
+  { displayName, lang, country }: NewProfile,
+  { uid }: { uid: string },
+): Promise<void> {
+  // The ID token of a deleted account stays valid for up to an hour.
+  const [account] = (await auth.getUsers([{ uid }])).users;
+  if (!account || account.disabled) {
+    throw new HttpsError('permission-denied', 'The caller has no enabled Auth account');
+  }
+
+  const user: User = {
+    id: uid,
+    authId: uid,
+    displayName,
+    role: 'member',
+    lang,
+    country,
+    createdAt: new Date(),
+  };
+  await firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(firestore.doc(`users/${uid}`));
+    if (snapshot.exists) return;
+    transaction.create(snapshot.ref, user);
+    transaction.set(firestore.doc(`publicProfiles/${uid}`), { displayName });
+  });
+}

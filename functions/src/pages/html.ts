@@ -1,0 +1,24 @@
+/** Markup that `html` inserts without escaping. */
+class Html {
+  constructor(readonly markup: string) {}
+}
+export type { Html };
+
+type HtmlValue = Html | string | number | false | null | undefined | HtmlValue[];
+
+function renderValue(value: HtmlValue): string {
+  if (value instanceof Html) return value.markup;
+  if (Array.isArray(value)) return value.map(renderValue).join('');
+  if (value === false || value === null || value === undefined) return '';
+  return String(value)
+    .replaceAll('&', '&amp;')
+    .replaceAll('<', '&lt;')
+    .replaceAll('>', '&gt;')
+    .replaceAll('"', '&quot;')
+    .replaceAll("'", '&#39;');
+}
+
+/** A template tag that escapes every value for element content and quoted attributes. */
+export function html(strings: TemplateStringsArray, ...values: HtmlValue[]): Html {
+  return new Html(String.raw({ raw: strings }, ...values.map(renderValue)));
+}
