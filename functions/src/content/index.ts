@@ -1,5 +1,16 @@
-import type { GetContext } from '../serverContext';
+import { deleteItemCallable, saveItemCallable } from '@/domain/content/contract';
+import { importRowsCallable } from '@/domain/imports/contract';
 
-export function createContentFunctions(_getContext: GetContext) {
-  return {};
+import { authorizeEditor, defineCallable } from '../callables';
+import type { GetContext } from '../serverContext';
+import { deleteItem } from './deleteItem';
+import { importRows } from './importRows';
+import { saveItem } from './saveItem';
+
+export function createContentFunctions(getContext: GetContext) {
+  return {
+    ...defineCallable(getContext, saveItemCallable, authorizeEditor, saveItem),
+    ...defineCallable(getContext, deleteItemCallable, authorizeEditor, deleteItem),
+    ...defineCallable(getContext, importRowsCallable, authorizeEditor, importRows),
+  };
 }

@@ -10,7 +10,6 @@ import {
 import { parseDocuments } from '@/domain/documents';
 
 import { stageChanges } from './contentWrites';
-import type { ContentChange } from './projection';
 
 // An item has up to six writes, and all of them must fit in the same commit.
 const COMMIT_LIMITS = { maxItemCount: 64, maxJsonLength: 2_000_000 };
@@ -20,25 +19,33 @@ export async function readContent<Type extends ContentType>(
   firestore: Firestore,
   contentType: Type,
   ids: string[],
+  reader: Pick<Firestore, 'getAll'> = firestore,
 ): Promise<Map<string, ContentItem<Type>>> {
   if (ids.length === 0) return new Map();
   const references = [...new Set(ids)].map((id) => firestore.doc(`${contentType}/${id}`));
-  const items = parseDocuments(
-    await firestore.getAll(...references),
-    getContentSchema(contentType),
-  );
+  const items = parseDocuments(await reader.getAll(...references), getContentSchema(contentType));
   return new Map(items.map((item) => [item.id, item]));
 }
 
-export async function commitChanges<Type extends ContentType>(
+/** Derived counts depend on the stored item, so it is read in the same transaction. */
+async function replaceItems<Type extends ContentType>(
   firestore: Firestore,
   contentType: Type,
-  changes: ContentChange<ContentItem<Type>>[],
+  replacements: { id: string; after?: ContentItem<Type> }[],
 ): Promise<void> {
-  for (const chunk of splitIntoBatches(changes, COMMIT_LIMITS)) {
-    const batch = firestore.batch();
-    await stageChanges(firestore, batch, contentType, chunk);
-    await batch.commit();
+  for (const chunk of splitIntoBatches(replacements, COMMIT_LIMITS)) {
+    await firestore.runTransaction(async (transaction) => {
+      const storedItems = await readContent(
+        firestore,
+        contentType,
+        chunk.map(({ id }) => id),
+        transaction,
+      );
+      const changes = chunk
+        .map(({ id, after }) => ({ before: storedItems.get(id), after }))
+        .filter(({ before, after }) => before ?? after);
+      await stageChanges(firestore, transaction, contentType, changes);
+    });
   }
 }
 
@@ -49,15 +56,10 @@ export async function writeContent<Type extends ContentType>(
   inputs: ContentInput<Type>[],
 ): Promise<void> {
   const items = inputs.map((input) => getContentSchema(contentType).parse(input));
-  const storedItems = await readContent(
+  await replaceItems(
     firestore,
     contentType,
-    items.map((item) => item.id),
-  );
-  await commitChanges(
-    firestore,
-    contentType,
-    items.map((after) => ({ before: storedItems.get(after.id), after })),
+    items.map((after) => ({ id: after.id, after })),
   );
 }
 
@@ -67,10 +69,9 @@ export async function deleteContent(
   contentType: ContentType,
   ids: string[],
 ): Promise<void> {
-  const storedItems = await readContent(firestore, contentType, ids);
-  await commitChanges(
+  await replaceItems(
     firestore,
     contentType,
-    [...storedItems.values()].map((before) => ({ before })),
+    ids.map((id) => ({ id })),
   );
 }

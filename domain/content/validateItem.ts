@@ -1,0 +1,82 @@
+import { getDailyEntryId } from '../daily/schemas';
+import { languageSchema } from '../fields';
+import { detectTextDirection } from '../localization';
+import {
+  getContentSchema,
+  type ContentItem,
+  type ContentRecord,
+  type ContentType,
+} from './contentTypes';
+import { findText } from './editorEntry';
+import { isAcceptedMediaUrl, listMediaUrls } from './mediaUrls';
+import { RefusalError } from './refusal';
+
+const FEED_TARGET_FIELDS: Record<string, string[]> = {
+  news: ['section'],
+  sermons: ['speakerId', 'topic', 'seriesId'],
+  episodes: ['stationId'],
+};
+
+/** The id under which `input` is stored. A daily entry's follows from its date and language. */
+export function resolveItemId(contentType: ContentType, input: ContentRecord): string {
+  const language = languageSchema.safeParse(input.lang).data;
+  return contentType === 'dailyEntries' && language
+    ? getDailyEntryId(String(input.date), language)
+    : input.id;
+}
+
+/** Values that follow from other fields. The schema drops those that a type does not have. */
+function deriveDefaults(contentType: ContentType, input: ContentRecord) {
+  const title = findText(input, 'title', 'name', 'titleEn', 'titleAr');
+  const lang = detectTextDirection(title ?? '') === 'rtl' ? 'ar' : 'en';
+  if (contentType !== 'hymns') return { lang };
+  const mapType = /\.pdf($|\?)/i.test(findText(input, 'mapUrl') ?? '') ? 'pdf' : 'image';
+  return { titleAr: title, titleEn: title, mapType };
+}
+
+function parseItem<Type extends ContentType>(
+  contentType: Type,
+  input: ContentRecord,
+): ContentItem<Type> {
+  const result = getContentSchema(contentType).safeParse(input);
+  if (result.success) return result.data;
+
+  const [issue] = result.error.issues;
+  const field = String(issue?.path[0] ?? '');
+  if (input[field] === undefined) throw new RefusalError('required', field);
+  const isTooLong = issue?.code === 'too_big' && issue.origin === 'string';
+  const value = typeof input[field] === 'object' ? '' : String(input[field]);
+  throw new RefusalError(isTooLong ? 'tooLong' : 'invalid', field, value);
+}
+
+/** Checks what needs no other item. `null` stands for a cleared field. Throws `RefusalError`. */
+export function validateItem<Type extends ContentType>(
+  contentType: Type,
+  input: ContentRecord,
+  acceptedMediaOrigins: string[],
+): ContentItem<Type> {
+  const presentFields = Object.entries(input).filter(
+    ([, value]) => value !== null && value !== undefined,
+  );
+  const item = parseItem(contentType, {
+    ...deriveDefaults(contentType, input),
+    ...Object.fromEntries(presentFields),
+    id: resolveItemId(contentType, input),
+  });
+  const record: ContentRecord = item;
+
+  for (const { field, url } of listMediaUrls(record)) {
+    if (!isAcceptedMediaUrl(url, acceptedMediaOrigins))
+      throw new RefusalError('insecureMedia', field, url);
+  }
+  for (const field of FEED_TARGET_FIELDS[String(record.target)] ?? []) {
+    if (record[field] === undefined) throw new RefusalError('required', field);
+  }
+  if (isPublishedReport(record)) throw new RefusalError('publishedReport');
+  return item;
+}
+
+/** A published report is changed only by publishing, unpublishing and withdrawing it. */
+export function isPublishedReport(item: ContentRecord | undefined): boolean {
+  return item?.source === 'report' || item?.section === 'reports';
+}

@@ -1,0 +1,124 @@
+import { TZDate } from '@date-fns/tz';
+
+import { RefusalError } from '../content/refusal';
+import { toAsciiDigits } from '../digits';
+import { isoDateSchema } from '../fields';
+import { foldText } from '../search/foldText';
+
+/** The order of the first two numbers in dates such as 03/04/2024. */
+export type DateOrder = 'dayFirst' | 'monthFirst' | 'unknown';
+
+/** The zone of a time without an offset. It is fixed, so that every device imports the same. */
+const DEFAULT_TIME_ZONE = 'Africa/Cairo';
+
+const MONTH_NAMES = [
+  /\bjan|يناير|كانون الثاني/,
+  /\bfeb|فبراير|شباط/,
+  /\bmar|مارس|اذار/,
+  /\bapr|ابريل|نيسان/,
+  /\bmay|مايو|ايار/,
+  /\bjun|يوني|حزيران/,
+  /\bjul|يولي|تموز/,
+  /\baug|اغسطس|(^| )اب /,
+  /\bsep|سبتمبر|ايلول/,
+  /\boct|اكتوبر|تشرين الاول/,
+  /\bnov|نوفمبر|تشرين الثاني/,
+  /\bdec|ديسمبر|كانون الاول/,
+];
+
+const YEAR_FIRST = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$|^(\d{4})(\d\d)(\d\d)$/;
+const YEAR_LAST = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d\d)$/;
+const SPREADSHEET_SERIAL = /^\d{5}$/;
+const TIME_SUFFIX =
+  /(?:^|[T,\s]+)(\d{1,2}):(\d\d)(?::(\d\d(?:\.\d+)?))?\s*(am|pm|ص|م)?\s*(z|utc|gmt|[+-]\d\d:?\d\d)?$/i;
+
+function padNumber(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+function matchNumbers(pattern: RegExp, text: string): number[] | undefined {
+  return pattern.exec(text)?.slice(1).filter(Boolean).map(Number);
+}
+
+function removeTime(text: string): string {
+  // An Arabic locale writes a direction mark before each separator.
+  return toAsciiDigits(text)
+    .replace(/[\u200E\u200F]/g, '')
+    .replace(TIME_SUFFIX, '');
+}
+
+function buildIsoDate(year = NaN, month = NaN, day = NaN): string {
+  // Sermons from the 1960s are common, so a two-digit year from 50 is in the last century.
+  const century = year < 50 ? 2000 : 1900;
+  const isoDate = `${year < 100 ? century + year : year}-${padNumber(month)}-${padNumber(day)}`;
+  if (!isoDateSchema.safeParse(isoDate).success) throw new RefusalError('invalid');
+  return isoDate;
+}
+
+/** A column's order is known when some date has a day over 12 and none contradicts it. */
+export function detectDateOrder(cells: string[]): DateOrder {
+  const dates = cells.map((cell) => matchNumbers(YEAR_LAST, removeTime(cell)) ?? []);
+  const hasDayFirst = dates.some(([first = 0]) => first > 12);
+  const hasMonthFirst = dates.some(([, second = 0]) => second > 12);
+  if (hasDayFirst === hasMonthFirst) return 'unknown';
+  return hasDayFirst ? 'dayFirst' : 'monthFirst';
+}
+
+/** Reads the common spellings of a date as `YYYY-MM-DD`. Throws `RefusalError`. */
+export function parseDate(cell: string, order: DateOrder): string {
+  const text = removeTime(cell);
+
+  const yearFirst = matchNumbers(YEAR_FIRST, text);
+  if (yearFirst) return buildIsoDate(...yearFirst);
+
+  const yearLast = matchNumbers(YEAR_LAST, text);
+  if (yearLast) {
+    const [first = 0, second = 0, year] = yearLast;
+    if (first > 12 || first === second) return buildIsoDate(year, second, first);
+    if (second > 12 || order === 'monthFirst') return buildIsoDate(year, first, second);
+    if (order === 'dayFirst') return buildIsoDate(year, second, first);
+    throw new RefusalError('ambiguousDate');
+  }
+
+  if (SPREADSHEET_SERIAL.test(text)) {
+    return new Date(Date.UTC(1899, 11, 30 + Number(text))).toISOString().slice(0, 10);
+  }
+
+  const month = MONTH_NAMES.findIndex((name) => name.test(foldText(text))) + 1;
+  const [first, second, ...others] = text.match(/\d+/g) ?? [];
+  if (others.length > 0) throw new RefusalError('invalid');
+  const [day, year] = first?.length === 4 ? [second, first] : [first, second];
+  return buildIsoDate(Number(year), month, Number(day));
+}
+
+function matchTime(cell: string) {
+  const match = TIME_SUFFIX.exec(toAsciiDigits(cell));
+  if (!match) return undefined;
+
+  const [, hourText, minuteText, secondText = '0', period, zone] = match;
+  const isAfternoon = period !== undefined && /pm|م/i.test(period);
+  const hours = period ? (Number(hourText) % 12) + (isAfternoon ? 12 : 0) : Number(hourText);
+  if (hours > 24 || Number(minuteText) > 59) throw new RefusalError('invalid');
+  return {
+    hours,
+    minutes: Number(minuteText),
+    milliseconds: Math.round(Number(secondText) * 1000),
+    zone,
+  };
+}
+
+/** Reads `20:00`, `8:00 PM` or `24:00` as `HH:mm`. Throws `RefusalError`. */
+export function parseClockTime(cell: string): string {
+  const time = matchTime(cell);
+  if (!time) throw new RefusalError('invalid');
+  return `${padNumber(time.hours % 24)}:${padNumber(time.minutes)}`;
+}
+
+/** Reads a date with an optional time as an ISO instant. A date alone is read as its noon. */
+export function parseDateTime(cell: string, order: DateOrder): string {
+  const [year = 0, month = 0, day = 0] = parseDate(cell, order).split('-').map(Number);
+  const { hours = 12, minutes = 0, milliseconds = 0, zone } = matchTime(cell) ?? {};
+  const timeZone = zone?.replace(/^[a-z]+$/i, '+00:00') ?? DEFAULT_TIME_ZONE;
+  const instant = new TZDate(year, month - 1, day, hours, minutes, timeZone);
+  return new Date(instant.getTime() + milliseconds).toISOString();
+}

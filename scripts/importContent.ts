@@ -1,0 +1,37 @@
+import { readFile, stat } from 'node:fs/promises';
+import { parseArgs } from 'node:util';
+
+import { assertFileSize } from '@/domain/csv/csvFileError';
+import { unpackCsvFile } from '@/domain/csv/unpackCsvFile';
+import { parseImportFile } from '@/domain/imports/parseImportFile';
+import { getAdminClients } from '@/functions/src/serverContext';
+
+import { assertProjectIsSet, parseContentType, runScript } from './command';
+import { importCatalogueFile } from './importCatalogue';
+
+const USAGE = 'Usage: npm run import:content -- CONTENT_TYPE CSV_PATH [--dry-run]';
+
+async function readCsvFile(csvPath: string): Promise<Uint8Array> {
+  assertFileSize((await stat(csvPath)).size);
+  return unpackCsvFile(csvPath, await readFile(csvPath));
+}
+
+void runScript(async () => {
+  const { values, positionals } = parseArgs({
+    options: { 'dry-run': { type: 'boolean', default: false } },
+    allowPositionals: true,
+  });
+  const [typeName, csvPath] = positionals;
+  if (!typeName || !csvPath) throw new Error(USAGE);
+  assertProjectIsSet();
+
+  const bytes = await readCsvFile(csvPath);
+  const acceptedMediaOrigins = process.env.ACCEPTED_MEDIA_ORIGINS?.split(',') ?? [];
+  const context = { ...getAdminClients(), acceptedMediaOrigins };
+  const { refusedCount } = await importCatalogueFile(
+    context,
+    parseImportFile(parseContentType(typeName), bytes),
+    values['dry-run'],
+  );
+  return refusedCount > 0 ? 1 : 0;
+});
