@@ -51,6 +51,18 @@ export const headlineSchema = newsItemSchema.pick({
 });
 export type Headline = z.infer<typeof headlineSchema>;
 
+export const feedErrorSchema = z.enum([
+  'unreachable',
+  'timeout',
+  'tooLarge',
+  'malformed',
+  'privateAddress',
+  'insecureMedia',
+  'noAudio',
+  'incompleteSettings',
+]);
+export type FeedErrorReason = z.infer<typeof feedErrorSchema>;
+
 export const feedSchema = z.object({
   id: idSchema,
   name: titleSchema,
@@ -66,8 +78,6 @@ export const feedSchema = z.object({
   seriesId: idSchema.optional(),
   stationId: idSchema.optional(),
   lastFetchedAt: dateTimeSchema.optional(),
-  lastError: z
-    .enum(['unreachable', 'timeout', 'tooLarge', 'malformed', 'privateAddress', 'insecureMedia'])
-    .optional(),
+  lastError: feedErrorSchema.optional(),
 });
 export type Feed = z.infer<typeof feedSchema>;

@@ -3,29 +3,31 @@ import { splitFoldedWords } from './foldText';
 const MAX_TOKEN_LENGTH = 12;
 const MAX_QUERY_TOKEN_COUNT = 20;
 const MIN_STEM_LENGTH = 3;
+// The index also has two-letter stems, so that حب finds الحب. A query keeps their article, so that
+// الرب does not find ربط.
+const MIN_INDEXED_STEM_LENGTH = 2;
 
-// These two words keep their article, because only two letters would remain without it.
-const CONTRACTED_ARTICLE = /^ل(له|لرب)$/;
+const CONJUNCTION = /^[وف]/;
+const PREPOSITION = /^[بل]/;
 const ARTICLE = /^(ال|بال|كال|لل)/;
 
-function removePrefix(word: string, prefix: RegExp): string {
-  const stem = word.replace(prefix, '');
-  return stem.length >= MIN_STEM_LENGTH ? stem : word;
-}
+const EXPANDED_WORDS = new Map([
+  ['لله', 'الله'],
+  ['للرب', 'الرب'],
+]);
 
-function removeArticle(word: string): string {
-  return removePrefix(
-    word.replace(CONTRACTED_ARTICLE, (_, rest) => (rest === 'له' ? 'الله' : 'الرب')),
-    ARTICLE,
-  );
+function removePrefix(word: string, prefix: RegExp, minStemLength = MIN_STEM_LENGTH): string {
+  const stem = word.replace(prefix, '');
+  return stem.length >= minStemLength ? stem : word;
 }
 
 /** `word` as written, and without each conjunction, preposition and article attached to it. */
 function listWordForms(word: string): string[] {
-  return [word, removePrefix(word, /^[وف]/)].flatMap((form) => [
+  return [word, removePrefix(word, CONJUNCTION)].flatMap((form) => [
     form,
-    removePrefix(form, /^([بل]|ك(?=ال))/),
-    removeArticle(form),
+    removePrefix(form, PREPOSITION),
+    EXPANDED_WORDS.get(form) ?? form.replace(ARTICLE, 'ال'),
+    removePrefix(form, ARTICLE, MIN_INDEXED_STEM_LENGTH),
   ]);
 }
 
@@ -47,7 +49,7 @@ export function buildTokenMap(texts: (string | undefined)[]): Record<string, tru
 /** A text matches when `buildSearchTokens` gives it every one of these tokens. */
 export function parseSearchQuery(text: string): string[] {
   const tokens = splitFoldedWords(text).map((word) =>
-    removeArticle(word).slice(0, MAX_TOKEN_LENGTH),
+    (EXPANDED_WORDS.get(word) ?? removePrefix(word, ARTICLE)).slice(0, MAX_TOKEN_LENGTH),
   );
   return [...new Set(tokens)].slice(0, MAX_QUERY_TOKEN_COUNT);
 }

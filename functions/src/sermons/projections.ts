@@ -91,8 +91,8 @@ const projectSermons: Projection<Sermon> = async (firestore, changes) => {
   return [...deletions, ...entryWrites];
 };
 
-// Entries are rewritten even if the name is unchanged, so saving again completes a rename that
-// failed between two batches.
+// Entries are rewritten even if the name is unchanged, because a rename that failed between two
+// commits leaves some of them with a name that the speaker does not have.
 const projectSpeakers: Projection<Speaker> = async (firestore, changes) => {
   const speakers = changes.flatMap((change) => change.after ?? []);
   const sermons = await fetchSermonsBy(firestore, speakers);

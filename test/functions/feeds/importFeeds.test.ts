@@ -1,0 +1,279 @@
+import { fetchFeedContract } from '@/domain/feeds/contracts';
+import { deleteContent } from '@/functions/src/content/writeContent';
+import { fetchFeed, importFeeds } from '@/functions/src/feeds/importFeeds';
+import { createHttpClient, HttpError } from '@/functions/src/http/httpClient';
+import {
+  admin,
+  createEditor,
+  createMember,
+  mediaOrigin,
+  readDocument,
+  saveContent,
+} from '@/test/support/backend';
+import { buildArticleXml, buildEpisodeXml, buildRss } from '@/test/support/fixtures/feeds';
+import { startLoopbackServer } from '@/test/support/loopbackServer';
+import { callAs, serverContext } from '@/test/support/server';
+
+const SERMON_SETTINGS = { target: 'sermons', speakerId: 'luke', topic: 'prayer', seriesId: 'john' };
+
+/** Saves a feed on a loopback server and returns its response, which a test may change. */
+async function publishFeed(body, settings = {}) {
+  const feedResponse = { status: 200, body };
+  const url = await startLoopbackServer((_request, response) =>
+    response.writeHead(feedResponse.status).end(feedResponse.body),
+  );
+  await saveContent('feeds', [
+    { id: 'bulletin', name: 'The Bulletin', url, lang: 'en', section: 'world', ...settings },
+  ]);
+  return feedResponse;
+}
+
+function importBulletin(dependencies = {}) {
+  return fetchFeed({ ...serverContext, ...dependencies }, { feedId: 'bulletin' });
+}
+
+async function listItems(collectionName, orderField = 'title') {
+  const { docs } = await admin.firestore.collection(collectionName).orderBy(orderField).get();
+  return docs.map((snapshot) => snapshot.data());
+}
+
+async function listTitles(collectionName) {
+  return (await listItems(collectionName)).map((item) => item.title);
+}
+
+describe('news', () => {
+  test("an item is stored with the feed's section, language and name", async () => {
+    await publishFeed(buildRss(buildArticleXml('A')));
+
+    await importBulletin();
+
+    expect(await listItems('newsItems')).toMatchObject([
+      { title: 'A', section: 'world', lang: 'en', source: 'feed', sourceName: 'The Bulletin' },
+    ]);
+  });
+
+  test("a date without an offset is read in the feed's zone", async () => {
+    const pubDate = '<pubDate>الأربعاء، 18 نوفمبر 2020 01:00 م</pubDate>';
+    await publishFeed(buildRss(buildArticleXml('A', pubDate)), { timeZone: 'Asia/Dubai' });
+
+    await importBulletin();
+
+    const [item] = await listItems('newsItems');
+    expect(item.publishedAt.toDate()).toEqual(new Date('2020-11-18T09:00:00Z'));
+  });
+
+  test('importing twice adds nothing', async () => {
+    await publishFeed(buildRss(buildArticleXml('A'), buildArticleXml('B')));
+    await importBulletin();
+
+    expect(await importBulletin()).toEqual({ addedCount: 0 });
+    expect(await listTitles('newsHeadlines')).toEqual(['A', 'B']);
+  });
+
+  test('concurrent imports add each item once', async () => {
+    await publishFeed(buildRss(buildArticleXml('A')));
+
+    const results = await Promise.all([importBulletin(), importBulletin()]);
+
+    expect(results.map((result) => result.addedCount).sort()).toEqual([0, 1]);
+  });
+
+  test('an item without a date keeps the time at which it was first seen', async () => {
+    const feedResponse = await publishFeed(buildRss(buildArticleXml('A')));
+    await importBulletin();
+    const [{ publishedAt: expected }] = await listItems('newsItems');
+
+    feedResponse.body = buildRss(buildArticleXml('B'), buildArticleXml('A'));
+    await importBulletin();
+
+    expect((await listItems('newsItems'))[0].publishedAt).toEqual(expected);
+  });
+
+  test('a date in the future becomes the time of the import', async () => {
+    await publishFeed(buildRss(buildArticleXml('A', '<pubDate>2999-01-01</pubDate>')));
+
+    await importBulletin();
+
+    const [item] = await listItems('newsItems');
+    expect(item.publishedAt.toMillis()).toBeLessThanOrEqual(Date.now());
+  });
+
+  test('an item that an editor changed is not overwritten', async () => {
+    const feedResponse = await publishFeed(buildRss(buildArticleXml('A')));
+    await importBulletin();
+    const [item] = await listItems('newsItems');
+    await saveContent('newsItems', [{ ...item, title: 'A, corrected' }]);
+
+    feedResponse.body = buildRss(buildArticleXml('B'), buildArticleXml('A'));
+    await importBulletin();
+
+    expect(await listTitles('newsItems')).toEqual(['A, corrected', 'B']);
+  });
+
+  test('an item that an editor deleted does not come back', async () => {
+    const feedResponse = await publishFeed(buildRss(buildArticleXml('A')));
+    await importBulletin();
+    const [item] = await listItems('newsItems');
+    await deleteContent(admin.firestore, 'newsItems', [item.id]);
+
+    feedResponse.body = buildRss(buildArticleXml('B'), buildArticleXml('A'));
+    await importBulletin();
+
+    expect(await listTitles('newsHeadlines')).toEqual(['B']);
+  });
+
+  test('an item with an http:// picture is stored without it', async () => {
+    const picture = '<media:thumbnail url="http://news.example/a.jpg"/>';
+    await publishFeed(buildRss(buildArticleXml('A', picture)));
+
+    await importBulletin();
+
+    expect((await listItems('newsItems'))[0]).not.toHaveProperty('imageUrl');
+  });
+});
+
+describe('failures', () => {
+  test.each([
+    ['malformed', { body: '<html></html>' }],
+    ['unreachable', { status: 503 }],
+    ['tooLarge', { body: Buffer.alloc(20_000_001) }],
+  ])('%s is recorded on the feed and does not stop the others', async (expected, failure) => {
+    Object.assign(await publishFeed(buildRss(), { id: 'broken' }), failure);
+    await publishFeed(buildRss(buildArticleXml('A')));
+
+    await importFeeds(serverContext);
+
+    expect((await readDocument('feeds/broken')).lastError).toBe(expected);
+    expect(await listTitles('newsItems')).toEqual(['A']);
+  });
+
+  test('a feed that does not arrive within 15 seconds is a timeout', async () => {
+    await publishFeed(buildRss());
+    const fetchBody = jest.fn().mockRejectedValue(new HttpError('timeout', 'timeoutMs exceeded'));
+
+    const { error } = await importBulletin({ httpClient: { fetchBody } });
+
+    expect(error).toBe('timeout');
+    expect(fetchBody.mock.calls[0][1].timeoutMs).toBe(15_000);
+  });
+
+  test('production refuses a feed on a private address', async () => {
+    await publishFeed(buildRss(buildArticleXml('A')));
+    const httpClient = createHttpClient({ allowedPrivateAddresses: [] });
+
+    expect(await importBulletin({ httpClient })).toEqual({
+      addedCount: 0,
+      error: 'privateAddress',
+    });
+  });
+
+  test('a news feed without a section has incompleteSettings', async () => {
+    await publishFeed(buildRss(buildArticleXml('A')), { section: undefined });
+
+    expect(await importBulletin()).toEqual({ addedCount: 0, error: 'incompleteSettings' });
+  });
+
+  test('a successful import clears lastError and changes no setting', async () => {
+    await publishFeed(buildRss(), { lastError: 'timeout' });
+    const feedBefore = await readDocument('feeds/bulletin');
+
+    await importBulletin();
+
+    expect(await readDocument('feeds/bulletin')).toEqual({
+      ...feedBefore,
+      lastError: undefined,
+      lastFetchedAt: expect.anything(),
+    });
+  });
+});
+
+describe('podcasts', () => {
+  const FIRST_EPISODE = buildEpisodeXml('First', 'Sun, 01 Mar 2020 23:00:00 GMT');
+  const SECOND_EPISODE = buildEpisodeXml('Second', 'Sun, 08 Mar 2020 10:00:00 GMT');
+
+  test('a podcast becomes a sermon series with its oldest episode first', async () => {
+    await publishFeed(buildRss(SECOND_EPISODE, FIRST_EPISODE), SERMON_SETTINGS);
+
+    await importBulletin();
+
+    expect(await listItems('sermonSearchEntries', 'seriesSortKey')).toMatchObject([
+      {
+        title: 'First',
+        seriesId: 'john',
+        seriesIndex: 1,
+        durationSec: 2710,
+        publishedAt: '2020-03-02',
+      },
+      { title: 'Second', seriesIndex: 2 },
+    ]);
+  });
+
+  test('a new episode continues the series after the feed has dropped older ones', async () => {
+    const feedResponse = await publishFeed(buildRss(FIRST_EPISODE), SERMON_SETTINGS);
+    await importBulletin();
+
+    feedResponse.body = buildRss(SECOND_EPISODE);
+    await importBulletin();
+
+    expect(await listItems('sermons')).toMatchObject([{ seriesIndex: 1 }, { seriesIndex: 2 }]);
+  });
+
+  test("a podcast becomes a station's episodes", async () => {
+    await publishFeed(buildRss(FIRST_EPISODE), { target: 'episodes', stationId: 'youth' });
+
+    await importBulletin();
+
+    expect(await listItems('episodes')).toMatchObject([
+      { stationId: 'youth', audioUrl: 'https://audio.example/First.mp3', durationSec: 2710 },
+    ]);
+  });
+
+  test('http:// audio is refused with insecureMedia and the other episodes are added', async () => {
+    const insecureEpisode = buildEpisodeXml('Insecure', '2020-03-09', 'http://audio.example');
+    await publishFeed(buildRss(insecureEpisode, FIRST_EPISODE), SERMON_SETTINGS);
+
+    expect(await importBulletin()).toEqual({ addedCount: 1, error: 'insecureMedia' });
+  });
+
+  test('a refused episode is added once its audio moves to https://', async () => {
+    const insecureEpisode = buildEpisodeXml('First', '2020-03-01', 'http://audio.example');
+    const feedResponse = await publishFeed(buildRss(insecureEpisode), SERMON_SETTINGS);
+    await importBulletin();
+
+    feedResponse.body = buildRss(FIRST_EPISODE);
+
+    expect(await importBulletin()).toEqual({ addedCount: 1 });
+  });
+
+  test('http:// audio from an accepted origin is added', async () => {
+    await publishFeed(buildRss(buildEpisodeXml('A', '2020-03-01', mediaOrigin)), SERMON_SETTINGS);
+
+    expect(await importBulletin()).toEqual({ addedCount: 1 });
+  });
+
+  test('a news feed entered as a podcast has noAudio', async () => {
+    await publishFeed(buildRss(buildArticleXml('A')), SERMON_SETTINGS);
+
+    expect(await importBulletin()).toEqual({ addedCount: 0, error: 'noAudio' });
+  });
+});
+
+describe('the fetchFeed callable', () => {
+  test('an editor imports one feed now', async () => {
+    await publishFeed(buildRss(buildArticleXml('A')));
+
+    const result = await callAs(await createEditor(), fetchFeedContract, { feedId: 'bulletin' });
+
+    expect(result).toEqual({ addedCount: 1 });
+  });
+
+  test('a member is refused', async () => {
+    await expect(
+      callAs(await createMember(), fetchFeedContract, { feedId: 'bulletin' }),
+    ).rejects.toMatchObject({ code: 'functions/permission-denied' });
+  });
+
+  test('an unknown feedId is not found', async () => {
+    await expect(importBulletin()).rejects.toMatchObject({ code: 'not-found' });
+  });
+});
