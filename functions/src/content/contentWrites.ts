@@ -3,6 +3,7 @@ import type { DocumentReference, Firestore, SetOptions } from 'firebase-admin/fi
 import { splitIntoChunks } from '@/domain/collections';
 import type { ContentItem, ContentRecord, ContentType } from '@/domain/content/contentTypes';
 
+import { DAILY_PROJECTIONS } from '../daily/projections';
 import { HYMN_PROJECTIONS } from '../hymns/projections';
 import { NEWS_PROJECTIONS } from '../news/projections';
 import { RADIO_PROJECTIONS } from '../radio/projections';
@@ -14,6 +15,7 @@ import type { ContentChange, DocumentWrite, Projection } from './projection';
 const MAX_WRITES_PER_COMMIT = 400;
 
 const PROJECTIONS: { [Type in ContentType]?: Projection<ContentItem<Type>> } = {
+  ...DAILY_PROJECTIONS,
   ...HYMN_PROJECTIONS,
   ...NEWS_PROJECTIONS,
   ...RADIO_PROJECTIONS,
