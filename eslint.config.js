@@ -42,6 +42,7 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  { files: ['**/__tests__/**'], rules: { 'import/no-restricted-paths': 'off' } },
   {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },

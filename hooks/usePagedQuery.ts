@@ -16,6 +16,7 @@ import {
   type Page,
   type PageOptions,
 } from '@/lib/firebase/paging';
+import { STALE_TIME_MS } from '@/lib/queries';
 
 interface PagedQueryDefinition<Item> extends PageOptions<Item> {
   queryKey: QueryKey;
@@ -24,6 +25,7 @@ interface PagedQueryDefinition<Item> extends PageOptions<Item> {
   /** Whether the first page is saved on the phone. Searches and private lists are not. */
   isSaved: boolean;
   enabled?: boolean;
+  staleTime?: number;
 }
 
 export type PagedQueryResult<Item> = UseInfiniteQueryResult<Item[]>;
@@ -36,13 +38,21 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>, Cursor>): Item[] {
 export function usePagedQuery<Item>(
   definition: PagedQueryDefinition<Item>,
 ): PagedQueryResult<Item> {
-  const { queryKey, itemSchema, buildQuery, isSaved, enabled } = definition;
+  const {
+    queryKey,
+    itemSchema,
+    buildQuery,
+    isSaved,
+    enabled,
+    staleTime = STALE_TIME_MS,
+  } = definition;
   const { firestore } = useServices();
   const { queryCache } = useDeviceStorage();
 
   return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, Cursor>({
     queryKey,
     enabled,
+    staleTime,
     queryFn: async ({ pageParam: cursor }) => {
       const page = await fetchPage(buildQuery(firestore), definition, cursor);
       if (isSaved && cursor === null) void queryCache.saveResult(queryKey, page);

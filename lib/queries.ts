@@ -5,7 +5,7 @@ import type * as z from 'zod';
 
 import type { QueryCache } from './storage/queryCache';
 
-const STALE_TIME_MS = 10 * 60_000;
+export const STALE_TIME_MS = 10 * 60_000;
 const FAILED_QUERY_REFETCH_MS = 15_000;
 
 /** The first element of the key of every query that only the signed-in account may read. */

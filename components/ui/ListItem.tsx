@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 
 interface ListItemProps extends AccessibilityProps {
   title: ReactNode;
-  subtitle?: string;
+  subtitle?: ReactNode;
   titleLineCount?: number;
   /** An icon in a tinted circle. Use `leading` for artwork. */
   icon?: IconName;

@@ -1,9 +1,10 @@
-import { TZDate } from '@date-fns/tz';
+import { parseISO } from 'date-fns/parseISO';
 
 import { RefusalError } from '../content/refusal';
 import { toAsciiDigits } from '../digits';
 import { isoDateSchema } from '../fields';
 import { foldText } from '../search/foldText';
+import { toInstant } from '../timeZone';
 
 /** The order of the first two numbers in dates such as 03/04/2024. */
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'unknown';
@@ -116,9 +117,12 @@ export function parseClockTime(cell: string): string {
 
 /** Reads a date with an optional time as an ISO instant. A date alone is read as its noon. */
 export function parseDateTime(cell: string, order: DateOrder): string {
-  const [year = 0, month = 0, day = 0] = parseDate(cell, order).split('-').map(Number);
+  const isoDate = parseDate(cell, order);
   const { hours = 12, minutes = 0, milliseconds = 0, zone } = matchTime(cell) ?? {};
-  const timeZone = zone?.replace(/^[a-z]+$/i, '+00:00') ?? DEFAULT_TIME_ZONE;
-  const instant = new TZDate(year, month - 1, day, hours, minutes, timeZone);
+  const clockTime = `${padNumber(hours)}:${padNumber(minutes)}`;
+  const instant = zone
+    ? parseISO(`${isoDate}T${clockTime}${zone.replace(/^[a-z]+$/i, 'Z')}`)
+    : toInstant({ isoDate, clockTime }, DEFAULT_TIME_ZONE);
+  if (Number.isNaN(instant.getTime())) throw new RefusalError('invalid');
   return new Date(instant.getTime() + milliseconds).toISOString();
 }

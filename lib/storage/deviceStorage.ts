@@ -54,7 +54,11 @@ export class DeviceStorage {
     if (text === undefined) return undefined;
 
     const state = decodeValue(text, schema);
-    if (state === undefined) console.warn(`Stored value of ${key} is unreadable`);
+    if (state === undefined) {
+      // The next write replaces the value, so a copy is kept for a later release to recover.
+      console.warn(`Stored value of ${key} is unreadable`);
+      AsyncStorage.setItem(`unreadable:${key}`, text).catch(console.warn);
+    }
     return state;
   }
 
