@@ -1,12 +1,11 @@
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Artwork } from '@/components/brand';
-import { Skeleton, Text, Touchable } from '@/components/ui';
+import { Skeleton, SkeletonText, Text, Touchable } from '@/components/ui';
 import { radius, spacing } from '@/constants/layout';
 import type { Headline } from '@/domain/news/schemas';
 import { useLocale } from '@/hooks/useLocale';
-
-import { openHeadline } from './openHeadline';
 
 const THUMBNAIL_SIZE = 56;
 const FEATURED_PICTURE_HEIGHT = 140;
@@ -22,10 +21,11 @@ interface HeadlineRowProps {
 export function HeadlineRow({ headline, isFeatured, detail = 'section' }: HeadlineRowProps) {
   const { t, formatTimeAgo, joinDetails } = useLocale();
   const { id, imageUrl, section, sourceName, publishedAt } = headline;
+  const path = headline.source === 'report' ? `/reports/${id}` : `/news/${id}`;
   const origin = detail === 'section' ? t(`news.sections.${section}`) : sourceName;
 
   return (
-    <Touchable onPress={() => openHeadline(headline)} style={styles.container}>
+    <Touchable onPress={() => router.push(path)} style={styles.container}>
       {isFeatured && <Artwork id={id} imageUrl={imageUrl} style={styles.featuredPicture} />}
       <View style={styles.row}>
         <View style={styles.texts}>
@@ -42,12 +42,20 @@ export function HeadlineRow({ headline, isFeatured, detail = 'section' }: Headli
   );
 }
 
-export function FeaturedHeadlineSkeleton() {
+export function HeadlineSkeleton({ isFeatured }: Pick<HeadlineRowProps, 'isFeatured'>) {
   return (
     <View style={styles.container}>
-      <Skeleton height={FEATURED_PICTURE_HEIGHT} borderRadius={radius.md} />
-      <Skeleton height={16} width="85%" />
-      <Skeleton height={12} width="40%" />
+      {isFeatured && (
+        <View style={styles.featuredPicture}>
+          <Skeleton height="100%" borderRadius={radius.md} />
+        </View>
+      )}
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <SkeletonText lineCount={2} />
+        </View>
+        {!isFeatured && <Skeleton width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />}
+      </View>
     </View>
   );
 }

@@ -8,7 +8,7 @@ import type { Headline } from '@/domain/news/schemas';
 import { useLatestHeadlines } from '@/hooks/news/useLatestHeadlines';
 import { useLocale } from '@/hooks/useLocale';
 
-import { FeaturedHeadlineSkeleton, HeadlineRow } from './HeadlineRow';
+import { HeadlineRow, HeadlineSkeleton } from './HeadlineRow';
 
 function openNews() {
   router.push('/news');
@@ -35,7 +35,7 @@ export function NewsTile() {
       </Touchable>
       <QueryContent
         query={query}
-        skeleton={<FeaturedHeadlineSkeleton />}
+        skeleton={<HeadlineSkeleton isFeatured />}
         unavailable={<TileMessage message={t('news.unavailable')} />}
       >
         {(headlines) => <TileHeadlines headlines={headlines} />}

@@ -1,3 +1,72 @@
+import { useMemo, useState } from 'react';
+
+import { PagedList } from '@/components/navigation';
+import { EmptyState, SearchField } from '@/components/ui';
+import { parseSearchQuery } from '@/domain/search/searchTokens';
+import { useSermonSearch } from '@/hooks/sermons/useSermonLists';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useLocale } from '@/hooks/useLocale';
+
+import { FilterChips, type SermonFilters } from './FilterChips';
+import { SeriesLink } from './SeriesLink';
+import { SermonCount } from './SermonCount';
+import { SermonRow } from './SermonRow';
+
 export function SermonBrowser() {
-  return null;
+  const { t } = useLocale();
+  const [searchText, setSearchText] = useState('');
+  const [filters, setFilters] = useState<SermonFilters>({});
+  const debouncedText = useDebouncedValue(searchText);
+  const queryTokens = useMemo(() => parseSearchQuery(debouncedText), [debouncedText]);
+  const { query, sermons, count } = useSermonSearch({
+    queryTokens,
+    speakerId: filters.speakerId?.value,
+    topic: filters.topic?.value,
+    seriesId: filters.seriesId?.value,
+  });
+
+  const isSearching = queryTokens.length > 0 || Object.values(filters).some(Boolean);
+  const hasSeriesLink = sermons?.length !== 0 && (!isSearching || filters.seriesId !== undefined);
+
+  function clearSearch() {
+    setSearchText('');
+    setFilters({});
+  }
+
+  return (
+    <PagedList
+      query={query}
+      items={sermons}
+      renderItem={(sermon) => <SermonRow sermon={sermon} queryTokens={queryTokens} />}
+      header={
+        <>
+          <SearchField
+            label={t('sermons.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+          <FilterChips filters={filters} onChange={setFilters}>
+            <SermonCount count={count} />
+          </FilterChips>
+          {hasSeriesLink && <SeriesLink series={filters.seriesId} />}
+        </>
+      }
+      empty={
+        isSearching ? (
+          <EmptyState
+            icon="search-outline"
+            title={t('sermons.noMatches.title')}
+            message={t('sermons.noMatches.message')}
+            action={{ label: t('sermons.showAll'), onPress: clearSearch }}
+          />
+        ) : (
+          <EmptyState
+            icon="mic-outline"
+            title={t('sermons.empty.title')}
+            message={t('sermons.empty.message')}
+          />
+        )
+      }
+    />
+  );
 }

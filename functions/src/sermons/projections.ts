@@ -13,6 +13,7 @@ import {
   type Speaker,
   type Topic,
 } from '@/domain/sermons/schemas';
+import { listSearchableTexts } from '@/domain/sermons/search';
 import { getFilterSortKey, getSeriesSortKey, getSermonEntryId } from '@/domain/sermons/sortKeys';
 
 import type { ContentChange, DocumentWrite, Projection } from '../content/projection';
@@ -27,7 +28,6 @@ function buildEntryWrite(sermon: Sermon, speakers: Speaker[]): DocumentWrite {
   const { id, ...fields } = sermon;
   const speaker = speakers.find((candidate) => candidate.id === sermon.speakerId);
   const names = speaker && { name: speaker.name, nameAr: speaker.nameAr, nameEn: speaker.nameEn };
-  const titles = [sermon.title, sermon.titleAr, sermon.titleEn];
   return {
     operation: 'set',
     path: getEntryPath(sermon),
@@ -36,7 +36,7 @@ function buildEntryWrite(sermon: Sermon, speakers: Speaker[]): DocumentWrite {
       sermonId: id,
       speaker: names,
       seriesSortKey: sermon.seriesId && getSeriesSortKey(sermon),
-      tokens: buildTokenMap([...titles, ...Object.values(names ?? {})]),
+      tokens: buildTokenMap(listSearchableTexts({ ...sermon, speaker: names })),
     },
   };
 }

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import type { ComponentProps } from 'react';
+
+import { ScreenScrollView } from '@/components/navigation';
+import { EmptyState, OfflineBanner, QueryContent } from '@/components/ui';
+import { useLocale } from '@/hooks/useLocale';
+
+interface MissingSeriesProps {
+  query: ComponentProps<typeof QueryContent>['query'];
+  /** Shown when `query` has loaded and found no series. */
+  title: string;
+  message: string;
+}
+
+/** The body of a series screen until `query` has given a series. */
+export function MissingSeries({ query, title, message }: MissingSeriesProps) {
+  const { t } = useLocale();
+  const action = {
+    label: t('sermons.showAll'),
+    onPress: () => router.dismissTo('/listen?segment=sermons'),
+  };
+  return (
+    <ScreenScrollView>
+      <OfflineBanner query={query} />
+      <QueryContent query={query}>
+        {() => <EmptyState icon="book-outline" title={title} message={message} action={action} />}
+      </QueryContent>
+    </ScreenScrollView>
+  );
+}
