@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { createTextSchema, idSchema, titleFields } from '../fields';
+import { createTextSchema, dateTimeSchema, idSchema, titleFields } from '../fields';
 
 export const forumSchema = z.object({
   id: idSchema,
@@ -10,3 +10,28 @@ export const forumSchema = z.object({
   sortOrder: z.int().default(0),
 });
 export type Forum = z.infer<typeof forumSchema>;
+
+/** The post that opens a thread has the thread's id. */
+export const threadSchema = z.object({
+  id: idSchema,
+  forumId: idSchema,
+  /** Missing once the author's account has been deleted. */
+  userId: idSchema.optional(),
+  title: z.string(),
+  hidden: z.boolean(),
+  /** Visible posts other than the opening post. */
+  replyCount: z.int(),
+  createdAt: dateTimeSchema,
+  lastActivityAt: dateTimeSchema,
+});
+export type Thread = z.infer<typeof threadSchema>;
+
+/** The fields that a thread's post and a report's comment share. */
+export const messageSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  text: z.string(),
+  hidden: z.boolean(),
+  createdAt: dateTimeSchema,
+});
+export type Message = z.infer<typeof messageSchema>;

@@ -1,0 +1,88 @@
+import { deleteDoc, doc, setDoc, updateDoc } from 'firebase/firestore';
+
+import {
+  ALL_ACTORS,
+  createGetRequest,
+  createListRequest,
+  findAllowedActors,
+  isAllowed,
+  seedDocuments,
+} from './actors';
+
+const PUBLIC_COLLECTIONS = [
+  'channels',
+  'dailyEntries',
+  'episodes',
+  'forums',
+  'hymnIndexes',
+  'hymnListEntries',
+  'hymnSearchEntries',
+  'hymns',
+  'movies',
+  'newsHeadlines',
+  'newsItems',
+  'recordings',
+  'scheduleSlots',
+  'seasons',
+  'series',
+  'sermonFilterEntries',
+  'sermonSearchEntries',
+  'sermons',
+  'speakers',
+  'stationSchedules',
+  'stations',
+  'topics',
+];
+const EDITOR_COLLECTIONS = [
+  'contactMessages',
+  'editorSearchEntries',
+  'feeds',
+  'imports',
+  'lectionaryStatus',
+  'streamChecks',
+];
+const SERVER_ONLY_COLLECTIONS = ['deletedContent', 'mediaRecords', 'reportQuotas', 'unnamed'];
+
+// The collection, the actors who get one document, and the actors who list all of them.
+const READ_ACCESS = [
+  ...PUBLIC_COLLECTIONS.map((name) => [name, ALL_ACTORS, ALL_ACTORS]),
+  ...EDITOR_COLLECTIONS.map((name) => [name, ['editor'], ['editor']]),
+  ...SERVER_ONLY_COLLECTIONS.map((name) => [name, [], []]),
+  ['hymns/existing/unnamed', [], []],
+  ['users/owner/unnamed', [], []],
+  ['publicProfiles', ALL_ACTORS, []],
+  ['reports', ['editor', 'owner'], ['editor']],
+];
+
+describe.each(READ_ACCESS)('%s', (name, expectedGetters, expectedListers) => {
+  const path = `${name}/existing`;
+
+  beforeEach(() => seedDocuments({ [path]: { userId: 'owner' } }));
+
+  test('is read only by the actors in its row', async () => {
+    expect(await findAllowedActors(createGetRequest(path))).toEqual(expectedGetters);
+    expect(await findAllowedActors(createListRequest(name))).toEqual(expectedListers);
+  });
+
+  test('is written by no client', async () => {
+    const requests = [
+      (firestore, uid) => setDoc(doc(firestore, name, uid), { userId: uid }),
+      (firestore) => updateDoc(doc(firestore, path), { status: 'published' }),
+      (firestore) => deleteDoc(doc(firestore, path)),
+    ];
+
+    for (const request of requests) expect(await findAllowedActors(request)).toEqual([]);
+  });
+});
+
+describe('editor access', () => {
+  test.each([
+    ['the role without the claim', 'otherMember', {}],
+    ['an editor with deletionRequestedAt', 'editor', { deletionRequestedAt: new Date() }],
+    ['an editor with bannedAt', 'editor', { bannedAt: new Date() }],
+  ])('is denied to %s', async (_title, actor, fields) => {
+    await seedDocuments({ [`users/${actor}`]: { role: 'editor', ...fields } });
+
+    expect(await isAllowed(actor, createListRequest('reports'))).toBe(false);
+  });
+});
