@@ -1,5 +1,5 @@
 export interface MediaFile {
-  /** Identifies the upload to `MediaStore.cancel`. */
+  /** A random UUID. It identifies the upload to `MediaStore.cancel` and to a retry. */
   id: string;
   uri: string;
   contentType: string;
@@ -8,8 +8,12 @@ export interface MediaFile {
   purpose: 'report' | 'content';
 }
 
+export class FileMissingError extends Error {}
+export class UploadCancelledError extends Error {}
+
 export interface MediaStore {
   /** `onProgress` receives a fraction from 0 to 1. */
   upload(file: MediaFile, onProgress: (fraction: number) => void): Promise<{ url: string }>;
+  /** Makes the running upload of this `id` reject with `UploadCancelledError`. */
   cancel(id: string): void;
 }
