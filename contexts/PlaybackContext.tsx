@@ -29,6 +29,10 @@ export function useAudioController() {
   return usePlaybackContext().controller;
 }
 
+export function useListeningHistory() {
+  return usePlaybackContext().history;
+}
+
 export function usePositions() {
   return usePlaybackContext().positions;
 }

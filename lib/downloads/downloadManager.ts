@@ -85,10 +85,11 @@ export class DownloadManager {
   /** Cancels the download, or deletes its file if it has completed. */
   removeDownload(item: ItemReference): void {
     const record = this.getRecord(item);
-    if (!record) return;
-    if (record.fileName) deleteDownloadedFile(record.fileName);
-    if (!this.transferStore.getState()) deletePartialFile();
-    this.updateRecords((records) => records.filter((other) => other !== record));
+    if (record) this.removeRecords([record]);
+  }
+
+  removeAllDownloads(): void {
+    this.removeRecords(this.recordsStore.getState());
   }
 
   /** Marks a completed download as failed if its file is gone, and returns whether it was. */
@@ -110,6 +111,12 @@ export class DownloadManager {
         ? records.map((other) => (other === previous ? record : other))
         : [...records, record],
     );
+  }
+
+  private removeRecords(removedRecords: DownloadRecord[]): void {
+    for (const { fileName } of removedRecords) if (fileName) deleteDownloadedFile(fileName);
+    if (!this.transferStore.getState()) deletePartialFile();
+    this.updateRecords((records) => records.filter((record) => !removedRecords.includes(record)));
   }
 
   private updateRecords(update: (records: DownloadRecord[]) => DownloadRecord[]): void {

@@ -50,6 +50,15 @@ export function isSameItem(first: ItemReference | undefined, second: ItemReferen
   return first !== undefined && first.kind === second?.kind && first.id === second.id;
 }
 
+export function excludeItem(items: AudioItem[], excludedItem: AudioItem): AudioItem[] {
+  return items.filter((item) => !isSameItem(item, excludedItem));
+}
+
+/** Whether the item is a file of the catalogue, which can be a favourite or a download. */
+export function canBeSaved({ kind }: AudioItem): boolean {
+  return kind !== 'station' && kind !== 'clip';
+}
+
 export function isLiveItem(item: AudioItem): boolean {
   return item.kind === 'station';
 }

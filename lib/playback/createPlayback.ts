@@ -2,6 +2,7 @@ import type { Firestore } from 'firebase/firestore';
 
 import { DATA_USAGE_STORE } from '@/lib/downloads/dataUsage';
 import type { DownloadManager } from '@/lib/downloads/downloadManager';
+import { fetchFollowingSermons } from '@/lib/sermons/followingSermons';
 import type { DeviceStorage } from '@/lib/storage/deviceStorage';
 
 import { AudioController } from './audioController';
@@ -21,10 +22,10 @@ export function createPlayback(
   const positions = new SavedPositions(storage.getStore(POSITIONS_STORE));
   const history = new ListeningHistory(positions, storage.getStore(RECENT_ITEMS_STORE));
   const queue = new SeriesQueue({
-    fetchFollowingItems: async () => [],
+    fetchFollowingItems: (item, count) => fetchFollowingSermons(firestore, item, count),
     getDownloadedItems: () => downloads.getDownloadedAudioItems(),
   });
   const ratesStore = storage.getStore(RATES_STORE);
   const controller = new AudioController({ network, downloads, history, queue, ratesStore });
-  return { controller, network, positions, queue };
+  return { controller, history, network, positions, queue };
 }

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import type { PersistedStore, StoreDefinition } from '@/lib/storage/deviceStorage';
 
-import { audioItemSchema, getPositionType, isSameItem, type AudioItem } from './audioItem';
+import { audioItemSchema, excludeItem, getPositionType, type AudioItem } from './audioItem';
 import type { SavedPositions } from './positions';
 
 const MAX_RECENT_ITEM_COUNT = 50;
@@ -32,13 +32,14 @@ export class ListeningHistory {
 
   addItem(item: AudioItem): void {
     if (!getPositionType(item)) return;
-    this.recentItemsStore
-      .updateState((items) => {
-        const others = items.filter((other) => !isSameItem(other, item));
-        return [item, ...others].slice(0, MAX_RECENT_ITEM_COUNT);
-      })
-      // A full phone must not interrupt playback. The item stays in memory for the next write.
-      .catch(() => {});
+    this.updateItems((items) =>
+      [item, ...excludeItem(items, item)].slice(0, MAX_RECENT_ITEM_COUNT),
+    );
+  }
+
+  /** The item keeps its saved position. */
+  removeItem(item: AudioItem): void {
+    this.updateItems((items) => excludeItem(items, item));
   }
 
   trackPosition(item: AudioItem, positionSec: number): void {
@@ -54,5 +55,10 @@ export class ListeningHistory {
   markFinished(item: AudioItem): void {
     const update = buildPositionUpdate(item, item.durationSec ?? 0);
     if (update) this.positions.markFinished(update);
+  }
+
+  private updateItems(update: (items: AudioItem[]) => AudioItem[]): void {
+    // A full phone must not interrupt playback. The change stays in memory for the next write.
+    this.recentItemsStore.updateState(update).catch(() => {});
   }
 }

@@ -35,6 +35,16 @@ export function findPosition(
   return positions.find((position) => position.itemId === itemId && position.itemType === itemType);
 }
 
+/** 0 for an item that was finished or never started. */
+export function findResumeSec(
+  positions: PlaybackPosition[],
+  itemType: PositionType | undefined,
+  itemId: string,
+): number {
+  const position = findPosition(positions, itemType, itemId);
+  return position && !position.isFinished ? position.positionSec : 0;
+}
+
 /** Whether a stream that ended at `positionSec` was complete rather than cut off. */
 export function hasReachedEnd(positionSec: number, durationSec: number): boolean {
   const toleranceSec = Math.max(END_TOLERANCE_SEC, durationSec * END_TOLERANCE_FRACTION);
@@ -45,10 +55,8 @@ export function hasReachedEnd(positionSec: number, durationSec: number): boolean
 export class SavedPositions {
   constructor(private readonly store: PersistedStore<PlaybackPosition[]>) {}
 
-  readonly getResumeSec = (itemType: PositionType | undefined, itemId: string): number => {
-    const position = findPosition(this.store.getState(), itemType, itemId);
-    return position && !position.isFinished ? position.positionSec : 0;
-  };
+  readonly getResumeSec = (itemType: PositionType | undefined, itemId: string): number =>
+    findResumeSec(this.store.getState(), itemType, itemId);
 
   /** For progress events. It counts media time, because timers stop on a locked Android phone. */
   readonly trackPosition = (update: PositionUpdate): void => {

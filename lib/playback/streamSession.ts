@@ -49,7 +49,8 @@ export class StreamSession {
   private isMobileDataAllowed = false;
   private timeoutStartedAt = 0;
   private loadStartedAt = 0;
-  private interruptedAt = 0;
+  /** When the stream last advanced, or the user last started it. */
+  private lastActiveAt = 0;
   private checkTimer?: ReturnType<typeof setInterval>;
   private mobileDataRequest?: AbortController;
 
@@ -71,8 +72,7 @@ export class StreamSession {
     this.source = source;
     this.needsLoad = true;
     this.isMobileDataAllowed = false;
-    this.canReconnect = false;
-    this.connect();
+    this.start();
   }
 
   /** Continues the same content from another source, such as its finished download. */
@@ -84,8 +84,7 @@ export class StreamSession {
 
   resume(): void {
     if (isRunning(this.status)) return;
-    this.canReconnect = false;
-    this.connect();
+    this.start();
   }
 
   pause(): void {
@@ -101,6 +100,7 @@ export class StreamSession {
 
   /** Only an advancing position proves playback: Android reports `playing` while it buffers. */
   reportProgress(): void {
+    this.lastActiveAt = Date.now();
     this.timeoutStartedAt = Date.now();
     this.canReconnect = true;
     if (this.status === 'loading' || this.status === 'noConnection') this.setStatus('playing');
@@ -113,7 +113,9 @@ export class StreamSession {
   reportError(): void {
     this.needsLoad = true;
     if (!isRunning(this.status)) return;
-    if (this.canReconnect) this.recoverPlayback();
+    // With timers stopped, the timeout shows in a reload that began after it and failed too.
+    const hasTimedOut = this.loadStartedAt - this.timeoutStartedAt >= STREAM_TIMEOUT_MS;
+    if (this.canReconnect && !hasTimedOut) this.recoverPlayback();
     else this.interrupt('unavailable');
   }
 
@@ -128,11 +130,18 @@ export class StreamSession {
     return access === 'restricted' && this.isMobileDataAllowed ? 'allowed' : access;
   }
 
+  private start(): void {
+    this.canReconnect = false;
+    this.lastActiveAt = Date.now();
+    // The lock screen may have started the previous source, which nothing would replace offline.
+    if (this.getAccess() === 'offline') this.player.pause();
+    this.connect();
+  }
+
   private connect(): void {
     const access = this.getAccess();
     this.timeoutStartedAt = Date.now();
     if (access === 'offline') {
-      this.player.pause();
       this.interrupt('noConnection');
     } else if (access === 'restricted') {
       void this.askForMobileData();
@@ -179,18 +188,16 @@ export class StreamSession {
   private handleNetworkChange(): void {
     if (this.source.isLocal) return;
     if (this.network.getAccess() === 'allowed') this.isMobileDataAllowed = false;
-    // The open connection belongs to the previous link. Buffered audio plays on until it stalls.
+    // The open connection belongs to the previous link.
     this.needsLoad = true;
+    if (!isRunning(this.status) && !isInterrupted(this.status)) return;
 
-    if (this.status === 'playing') {
-      if (this.getAccess() === 'restricted') void this.askForMobileData();
-    } else if (this.status === 'loading') {
-      this.connect();
-    } else if (isInterrupted(this.status)) {
-      this.canReconnect = true;
-      if (Date.now() - this.interruptedAt <= MAX_AUTO_RESUME_DELAY_MS) this.connect();
-      else this.pause();
-    }
+    const silenceMs = Date.now() - this.lastActiveAt;
+    const isPlayingFromBuffer = this.status === 'playing' && silenceMs < STALL_THRESHOLD_MS;
+    if (isPlayingFromBuffer && this.getAccess() !== 'restricted') return;
+    this.canReconnect = true;
+    if (silenceMs <= MAX_AUTO_RESUME_DELAY_MS) this.connect();
+    else this.pause();
   }
 
   private async askForMobileData(): Promise<void> {
@@ -209,7 +216,6 @@ export class StreamSession {
     // iOS suspends a background app whose player is paused, and it would miss the reconnection.
     if (interruption !== 'noConnection') this.player.pause();
     this.needsLoad = true;
-    this.interruptedAt = Date.now();
     this.setStatus(interruption);
   }
 
