@@ -12,6 +12,7 @@ export { IconButton } from './IconButton';
 export { ListGroup } from './ListGroup';
 export { ListItem } from './ListItem';
 export { OptionSheet } from './OptionSheet';
+export { PickerField } from './PickerField';
 export { PortalHost } from './Portal';
 export { ProgressBar } from './ProgressBar';
 export { OfflineBanner, QueryContent } from './QueryContent';

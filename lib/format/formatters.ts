@@ -1,3 +1,4 @@
+import type { Day } from 'date-fns';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { ar } from 'date-fns/locale/ar';
@@ -42,6 +43,9 @@ function createFormatters(language: Language) {
       const instant = typeof date === 'string' ? parseISO(date) : date;
       return shapeDigits(format(instant, DATE_PATTERNS[style], { locale }), language);
     },
+
+    /** Sunday is 0. */
+    formatWeekday: (weekday: number) => locale.localize.day(weekday as Day),
 
     formatTimeAgo(instant: Date) {
       const now = new Date();
