@@ -21,7 +21,7 @@ export function getParentPath({ collectionName, parentId }: Discussion): string 
 }
 
 /** Counts UTF-16 code units as the rules do. zod's `max` counts code points and accepts more. */
-export function createMessageTextSchema(maximum: number) {
+function createTrimmedTextSchema(maximum: number) {
   return z
     .string()
     .trim()
@@ -31,7 +31,10 @@ export function createMessageTextSchema(maximum: number) {
     });
 }
 
-export const newThreadSchema = z.object({
-  title: createMessageTextSchema(MAX_THREAD_TITLE_LENGTH),
-  text: createMessageTextSchema(MESSAGE_TYPES.posts.maxTextLength),
+export function createNewMessageSchema(collectionName: MessageCollection) {
+  return z.object({ text: createTrimmedTextSchema(MESSAGE_TYPES[collectionName].maxTextLength) });
+}
+
+export const newThreadSchema = createNewMessageSchema('posts').extend({
+  title: createTrimmedTextSchema(MAX_THREAD_TITLE_LENGTH),
 });

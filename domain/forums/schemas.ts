@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import { createTextSchema, dateTimeSchema, idSchema, titleFields } from '../fields';
+import { createTextSchema, dateTimeSchema, idSchema, titleFields, type Language } from '../fields';
+import { pickTranslation } from '../localization';
 
 export const forumSchema = z.object({
   id: idSchema,
@@ -10,6 +11,10 @@ export const forumSchema = z.object({
   sortOrder: z.int().default(0),
 });
 export type Forum = z.infer<typeof forumSchema>;
+
+export function getForumDescription(forum: Forum, language: Language): string {
+  return pickTranslation({ ar: forum.descriptionAr, en: forum.descriptionEn }, language);
+}
 
 /** The post that opens a thread has the thread's id. */
 export const threadSchema = z.object({

@@ -8,7 +8,7 @@ import {
   updateDoc,
 } from 'firebase/firestore';
 
-import { createMessageTextSchema, MESSAGE_TYPES } from '@/domain/forums/discussion';
+import { createNewMessageSchema, MESSAGE_TYPES } from '@/domain/forums/discussion';
 
 import {
   ALL_ACTORS,
@@ -147,7 +147,7 @@ describe.each([
     ['one character too many', 'a'.repeat(maxTextLength + 1), false],
     ['one emoji too many', '🙏'.repeat(maxTextLength / 2 + 1), false],
   ])('the rules and the form agree on %s', async (_title, text, expected) => {
-    expect(createMessageTextSchema(maxTextLength).safeParse(text).success).toBe(expected);
+    expect(createNewMessageSchema(name).safeParse({ text }).success).toBe(expected);
     expect(await isAllowed('owner', createSendRequest({ text }))).toBe(expected);
   });
 

@@ -1,0 +1,98 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+
+import { ScreenList, StackScreen } from '@/components/navigation';
+import { Button, EmptyState, QueryContent, SkeletonRows, Text } from '@/components/ui';
+import type { Discussion } from '@/domain/forums/discussion';
+import type { Message } from '@/domain/forums/schemas';
+import type { ComposerCallbacks } from '@/hooks/forums/useComposer';
+import { useMessages } from '@/hooks/forums/useMessages';
+import { useLocale } from '@/hooks/useLocale';
+
+import { Composer } from './Composer';
+import { ListenerBanner } from './ListenerBanner';
+import { MessageView } from './MessageView';
+
+interface DiscussionScreenProps extends Pick<ComposerCallbacks, 'confirmSend'> {
+  discussion: Discussion;
+  title: string;
+  /** Controls at the end of the screen's header bar. */
+  actions?: ReactNode;
+  /** What is being discussed. It scrolls with the messages. */
+  header: ReactNode;
+  /** Replaces the default heading of the messages. */
+  heading?: string;
+  isReadOnly?: boolean;
+}
+
+/** The screen of a thread's posts or a report's comments: a live list above the composer. */
+export function DiscussionScreen({
+  discussion,
+  title,
+  actions,
+  header,
+  heading,
+  isReadOnly,
+  confirmSend,
+}: DiscussionScreenProps) {
+  const { collectionName } = discussion;
+  const { t } = useLocale();
+  const messages = useMessages(discussion);
+  const listRef = useRef<FlashListRef<Message>>(null);
+  const [sentMessageId, setSentMessageId] = useState<string>();
+
+  // The listener can deliver a message before or after its send resolves.
+  const deliveredMessageId = messages.data?.find(({ id }) => id === sentMessageId)?.id;
+  useEffect(() => {
+    if (deliveredMessageId) listRef.current?.scrollToEnd();
+  }, [deliveredMessageId]);
+
+  return (
+    <StackScreen
+      title={title}
+      actions={actions}
+      accessory={<ListenerBanner query={messages} />}
+      footer={
+        !isReadOnly && (
+          <Composer discussion={discussion} confirmSend={confirmSend} onSent={setSentMessageId} />
+        )
+      }
+    >
+      <ScreenList
+        ref={listRef}
+        items={messages.data ?? []}
+        renderItem={(message) => <MessageView collectionName={collectionName} message={message} />}
+        header={
+          <>
+            {header}
+            <Text variant="section" role="heading">
+              {heading ?? t(`forums.${collectionName}.heading`)}
+            </Text>
+            {(messages.hasNextPage || messages.isLoadingNextPage) && (
+              <Button
+                variant="secondary"
+                icon="chevron-up"
+                isCompact
+                label={t(`forums.${collectionName}.showEarlier`)}
+                isBusy={messages.isLoadingNextPage}
+                onPress={messages.loadNextPage}
+              />
+            )}
+          </>
+        }
+        empty={
+          <QueryContent query={messages} skeleton={<SkeletonRows rowCount={3} />}>
+            {() => (
+              <EmptyState
+                icon="chatbubble-ellipses-outline"
+                title={t(`forums.${collectionName}.emptyTitle`)}
+                message={t(`forums.${collectionName}.emptyMessage`)}
+              />
+            )}
+          </QueryContent>
+        }
+        onRefresh={messages.refetch}
+      />
+    </StackScreen>
+  );
+}
