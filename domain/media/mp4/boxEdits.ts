@@ -21,9 +21,11 @@ const KEPT_CHILD_TYPES: Record<string, string[]> = {
   file: ['ftyp', 'moov', 'mdat', 'moof', 'mfra', 'sidx', 'styp'],
   moov: ['mvhd', 'trak', 'mvex'],
   trak: ['tkhd', 'edts', 'tapt', 'mdia'],
+  edts: ['elst'],
   mdia: ['mdhd', 'hdlr', 'minf'],
   minf: ['vmhd', 'smhd', 'hdlr', 'dinf', 'stbl'],
   stbl: 'stsd stts ctts cslg stss stps sdtp stsc stsz stco co64 sgpd sbgp'.split(' '),
+  mvex: ['mehd', 'trex'],
   moof: ['mfhd', 'traf'],
   traf: ['tfhd', 'tfdt', 'trun', 'sdtp', 'sgpd', 'sbgp'],
 };
