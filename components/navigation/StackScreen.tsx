@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Text } from '@/components/ui';
@@ -26,9 +26,12 @@ export function StackScreen({
   ...frameProps
 }: PropsWithChildren<StackScreenProps>) {
   const { t } = useLocale();
+  const [actionsWidth, setActionsWidth] = useState(MIN_TOUCH_SIZE);
+
+  // Both sides have the same width, which centres the title.
   const header = (
     <Header accessory={accessory}>
-      <View style={[styles.side, styles.startSide]}>
+      <View style={[styles.side, styles.startSide, { width: actionsWidth }]}>
         <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />
       </View>
       <Text
@@ -41,7 +44,12 @@ export function StackScreen({
       >
         {title}
       </Text>
-      <View style={[styles.side, styles.endSide]}>{actions}</View>
+      <View
+        onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
+        style={[styles.side, styles.endSide]}
+      >
+        {actions}
+      </View>
     </Header>
   );
   return <ScreenFrame {...frameProps} header={header} />;

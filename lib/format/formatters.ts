@@ -1,7 +1,7 @@
 import type { Day } from 'date-fns';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { ar } from 'date-fns/locale/ar';
+import { arEG } from 'date-fns/locale/ar-EG';
 import { enGB } from 'date-fns/locale/en-GB';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -11,7 +11,7 @@ import type { Language } from '@/domain/fields';
 import { i18n } from '../i18n';
 import { formatNumber, formatPosition } from './numbers';
 
-const DATE_LOCALES = { ar, en: enGB };
+const DATE_LOCALES = { ar: arEG, en: enGB };
 
 const DATE_PATTERNS = {
   full: 'EEEE d MMMM y',

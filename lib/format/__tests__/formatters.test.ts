@@ -39,3 +39,7 @@ test('Arabic numbers have Arabic-Indic digits and separators', () => {
 test('the day on which Cairo has no midnight keeps its date', () => {
   expect(ar.formatDate('2027-04-30', 'full')).toBe('الجمعة ٣٠ أبريل ٢٠٢٧');
 });
+
+test('two hours ago takes the genitive dual in Arabic', () => {
+  expect(ar.formatTimeAgo(new Date(Date.now() - 2 * 3_600_000))).toBe('منذ ساعتين');
+});

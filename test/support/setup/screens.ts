@@ -1,9 +1,12 @@
 import { configure } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore';
 
 import { closeApp } from '../app';
 import { resetFakes } from '../fakes/reset';
 import { goOnline, proxy, startProxy } from '../network';
 
+// Firestore logs every connection that a test cuts.
+setLogLevel('silent');
 configure({ asyncUtilTimeout: 25_000 });
 
 beforeAll(startProxy);
