@@ -20,7 +20,7 @@ const REFUSAL_MESSAGES: Record<Refusal['reason'], string> = {
   extraCells: 'has more cells than the header; quote the cell that contains the delimiter',
 };
 
-function printResult(label: string, result: ImportResult): void {
+export function printResult(label: string, result: ImportResult): void {
   const { newRowNumbers, changedRowNumbers, unchangedCount, refusals, addedNames } = result;
   for (const { rowNumber, field, value, reason } of refusals) {
     const parts = [

@@ -4,10 +4,12 @@ import { parseArgs } from 'node:util';
 import { assertFileSize } from '@/domain/csv/csvFileError';
 import { unpackCsvFile } from '@/domain/csv/unpackCsvFile';
 import { parseImportFile } from '@/domain/imports/parseImportFile';
+import { LECTIONARY_FILE_TYPES } from '@/domain/lectionary/sources';
 import { getAdminClients } from '@/functions/src/serverContext';
 
 import { assertProjectIsSet, parseContentType, runScript } from './command';
 import { importCatalogueFile } from './importCatalogue';
+import { importLectionaryFile } from './importLectionary';
 
 const USAGE = 'Usage: npm run import:content -- CONTENT_TYPE CSV_PATH [--dry-run]';
 
@@ -28,10 +30,14 @@ void runScript(async () => {
   const bytes = await readCsvFile(csvPath);
   const acceptedMediaOrigins = process.env.ACCEPTED_MEDIA_ORIGINS?.split(',') ?? [];
   const context = { ...getAdminClients(), acceptedMediaOrigins };
-  const { refusedCount } = await importCatalogueFile(
-    context,
-    parseImportFile(parseContentType(typeName), bytes),
-    values['dry-run'],
-  );
+  const isDryRun = values['dry-run'];
+  const lectionaryFileType = LECTIONARY_FILE_TYPES.find((fileType) => fileType === typeName);
+  const { refusedCount } = lectionaryFileType
+    ? await importLectionaryFile(context, lectionaryFileType, bytes, isDryRun)
+    : await importCatalogueFile(
+        context,
+        parseImportFile(parseContentType(typeName), bytes),
+        isDryRun,
+      );
   return refusedCount > 0 ? 1 : 0;
 });

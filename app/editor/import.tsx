@@ -5,23 +5,20 @@ import { ImportSources } from '@/components/imports/ImportSources';
 import { ImportSummary } from '@/components/imports/ImportSummary';
 import { ScreenFooter, StackScreen } from '@/components/navigation';
 import { contentTypeSchema } from '@/domain/content/contentTypes';
-import { useCsvImport } from '@/hooks/imports/useCsvImport';
+import { useCatalogueImport } from '@/hooks/imports/useCatalogueImport';
 import { useLocale } from '@/hooks/useLocale';
 
 export default function ImportScreen() {
   const { t } = useLocale();
   const contentType = contentTypeSchema.catch('sermons').parse(useLocalSearchParams().contentType);
-  const csvImport = useCsvImport();
+  const csvImport = useCatalogueImport(contentType);
 
   return (
     <StackScreen
       title={t('imports.title')}
       footer={
         <ScreenFooter>
-          <ImportActions
-            {...csvImport}
-            onChooseFile={() => csvImport.checkMutation.mutate(contentType)}
-          />
+          <ImportActions {...csvImport} />
         </ScreenFooter>
       }
     >

@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 
 import { Button, FormError, ProgressBar, Text } from '@/components/ui';
-import type { useCsvImport } from '@/hooks/imports/useCsvImport';
+import type { ParsedFile, useCsvImport } from '@/hooks/imports/useCsvImport';
 import { useLocale } from '@/hooks/useLocale';
 import { describeImportError } from '@/lib/imports/describeImportError';
 
@@ -25,14 +25,13 @@ function ImportProgress({ label, fraction }: { label: string; fraction: number }
 }
 
 /** The main button of each step of an import. */
-export function ImportActions({
+export function ImportActions<File extends ParsedFile>({
   checkedFile,
   progress,
   checkMutation,
   importMutation,
   clearFile,
-  onChooseFile,
-}: ReturnType<typeof useCsvImport> & { onChooseFile(): void }) {
+}: ReturnType<typeof useCsvImport<File>>) {
   const { t } = useLocale();
 
   if (checkMutation.isPending)
@@ -51,7 +50,7 @@ export function ImportActions({
         <Button
           icon="document-attach-outline"
           label={t('imports.chooseFile')}
-          onPress={onChooseFile}
+          onPress={() => checkMutation.mutate()}
         />
       </>
     );

@@ -1,6 +1,10 @@
 // Arithmetic on `YYYY-MM-DD` dates. It runs in UTC, where every day has 24 hours.
+import { isoDateSchema } from '../fields';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** A date that has a Coptic year, and whose following years still have four digits. */
+export const calendarDateSchema = isoDateSchema.refine((date) => date >= '1000' && date < '9000');
 
 export const WEEKDAYS = {
   sunday: 0,

@@ -3,6 +3,7 @@ import { getEventIds, hasEvent, type EventId } from './events';
 import { addDays, listDates } from './isoDate';
 
 export interface UpcomingEvent {
+  id: string;
   eventId: EventId;
   isoDate: string;
 }
@@ -12,7 +13,7 @@ function listEventsStartingOn(isoDate: string): UpcomingEvent[] {
   return getEventIds(toChurchDate(isoDate))
     .filter((eventId) => eventId !== 'monthlyCommemoration')
     .filter((eventId) => !hasEvent(toChurchDate(addDays(isoDate, -1)), eventId))
-    .map((eventId) => ({ eventId, isoDate }));
+    .map((eventId) => ({ id: `${isoDate}_${eventId}`, eventId, isoDate }));
 }
 
 /** The feasts and fasts that start in the `dayCount` days after `isoDate`. */

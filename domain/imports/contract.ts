@@ -17,7 +17,7 @@ export type ImportRow = z.infer<typeof importRowSchema>;
 const rowRefusalSchema = refusalSchema.extend({ rowNumber: z.int() });
 export type RowRefusal = z.infer<typeof rowRefusalSchema>;
 
-const importResultSchema = z.object({
+export const importResultSchema = z.object({
   newRowNumbers: z.array(z.int()),
   changedRowNumbers: z.array(z.int()),
   unchangedCount: z.int(),

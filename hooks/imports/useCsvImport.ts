@@ -1,43 +1,48 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useServices } from '@/contexts/ServicesContext';
-import type { ContentType } from '@/domain/content/contentTypes';
-import { importRowsCallable, type ImportResult } from '@/domain/imports/contract';
-import { parseImportFile, type ImportFile } from '@/domain/imports/parseImportFile';
-import { runImport, selectPendingRows } from '@/domain/imports/runImport';
-import { callFunction } from '@/lib/firebase/callFunction';
+import type { ImportResult } from '@/domain/imports/contract';
 import { pickCsvFile } from '@/lib/imports/pickCsvFile';
 
-const BATCH_TIMEOUT_MS = 60_000;
+export interface ParsedFile {
+  ignoredHeaders: string[];
+}
 
-export interface CheckedFile {
+/** How one kind of file is read and sent to the server. */
+interface Importer<File> {
+  parseFile(bytes: Uint8Array): File;
+  sendFile(
+    file: File,
+    isDryRun: boolean,
+    onProgress: (fraction: number) => void,
+  ): Promise<ImportResult>;
+  selectPendingRows(file: File, dryRun: ImportResult): File;
+}
+
+export interface CheckedFile<File = ParsedFile> {
   fileName: string;
-  file: ImportFile;
+  file: File;
   result: ImportResult;
   isImported: boolean;
 }
 
 /** Picks a file, checks it with a dry run, and imports it when the editor confirms. */
-export function useCsvImport() {
-  const { functions } = useServices();
+export function useCsvImport<File extends ParsedFile>(importer: Importer<File>) {
   const queryClient = useQueryClient();
-  const [checkedFile, setCheckedFile] = useState<CheckedFile>();
+  const [checkedFile, setCheckedFile] = useState<CheckedFile<File>>();
   const [progress, setProgress] = useState(0);
 
-  function sendFile(file: ImportFile, isDryRun: boolean) {
+  function sendFile(file: File, isDryRun: boolean) {
     setProgress(0);
-    return runImport(file, {
-      isDryRun,
-      sendBatch: (request) =>
-        callFunction(functions, importRowsCallable, request, BATCH_TIMEOUT_MS),
-      onProgress: (sentRowCount, rowCount) => setProgress(sentRowCount / rowCount),
-    });
+    return importer.sendFile(file, isDryRun, setProgress);
   }
 
   const importMutation = useMutation({
-    mutationFn: async (checked: CheckedFile) => {
-      const imported = await sendFile(selectPendingRows(checked.file, checked.result), false);
+    mutationFn: async (checked: CheckedFile<File>) => {
+      const imported = await sendFile(
+        importer.selectPendingRows(checked.file, checked.result),
+        false,
+      );
       const refusals = [...checked.result.refusals, ...imported.refusals];
       const unchangedCount = checked.result.unchangedCount + imported.unchangedCount;
       setCheckedFile({
@@ -50,10 +55,10 @@ export function useCsvImport() {
   });
 
   const checkMutation = useMutation({
-    mutationFn: async (contentType: ContentType) => {
+    mutationFn: async () => {
       const picked = await pickCsvFile();
       if (!picked) return;
-      const file = parseImportFile(contentType, picked.bytes);
+      const file = importer.parseFile(picked.bytes);
       setCheckedFile({
         fileName: picked.name,
         file,

@@ -1,5 +1,26 @@
-import type { GetContext } from '../serverContext';
+import { onSchedule } from 'firebase-functions/scheduler';
 
-export function createDailyFunctions(_getContext: GetContext) {
-  return {};
+import {
+  fillDailyEntriesCallable,
+  importLectionaryBatchCallable,
+} from '@/domain/lectionary/contracts';
+
+import { authorizeEditor, defineCallable } from '../callables';
+import { importLectionaryBatch } from '../lectionary/importLectionaryBatch';
+import type { GetContext } from '../serverContext';
+import { fillComingDays, fillDailyEntries } from './fillDailyEntries';
+
+export function createDailyFunctions(getContext: GetContext) {
+  return {
+    ...defineCallable(
+      getContext,
+      importLectionaryBatchCallable,
+      authorizeEditor,
+      importLectionaryBatch,
+    ),
+    ...defineCallable(getContext, fillDailyEntriesCallable, authorizeEditor, fillDailyEntries),
+    fillComingDays: onSchedule({ schedule: 'every day 01:00', timeoutSeconds: 300 }, async () => {
+      await fillComingDays(getContext());
+    }),
+  };
 }

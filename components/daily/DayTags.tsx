@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Tag } from '@/components/ui';
+import { spacing } from '@/constants/layout';
+import type { LiturgicalDay } from '@/domain/calendar/liturgicalDay';
+import { useLocale } from '@/hooks/useLocale';
+
+const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh'] as const;
+
+/** The feast or season, the fast and the tune of a day. */
+export function DayTags({ day }: { day: LiturgicalDay }) {
+  const { t } = useLocale();
+  const { eventIds, season, seasonWeek, fast, isFishAllowed, tune } = day;
+  const weekOrdinal = seasonWeek && ORDINALS[seasonWeek - 1];
+  const hasEvent = eventIds.length > 0;
+
+  const labels = [
+    ...eventIds.map((eventId) => t(`calendar.events.${eventId}`)),
+    !hasEvent && season !== 'annual' && t(`calendar.seasons.${season}`),
+    fast && t(`calendar.fasts.${fast}`),
+    !hasEvent && weekOrdinal && t(`calendar.seasonWeeks.${weekOrdinal}`),
+    fast ? isFishAllowed && t('calendar.fishAllowed') : t('calendar.noFast'),
+    t(`calendar.tunes.${tune}`),
+  ].filter((label) => typeof label === 'string');
+
+  return (
+    <View style={styles.row}>
+      {/* A fast has the same name as its season and its first day. */}
+      {[...new Set(labels)].map((label) => (
+        <Tag key={label} label={label} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,12 @@
+import { ListGroup, ListItem } from '@/components/ui';
+import { useLocale } from '@/hooks/useLocale';
+
+/** Leads from the end of a service or commemoration to the following one. */
+export function NextPartRow({ title, onPress }: { title: string; onPress(): void }) {
+  const { t } = useLocale();
+  return (
+    <ListGroup>
+      <ListItem title={title} titleLineCount={3} subtitle={t('daily.readNext')} onPress={onPress} />
+    </ListGroup>
+  );
+}
