@@ -72,12 +72,4 @@ export function toInstant({ isoDate, clockTime }: WallClock, timeZone: string): 
   return new Date(wallClockMs - (isInEffect(offsetAfterMs) ? offsetAfterMs : offsetBeforeMs));
 }
 
-/** Adds `dayCount` days to a `YYYY-MM-DD` date, whatever the device's time zone. */
-export function shiftIsoDate(isoDate: string, dayCount: number): string {
-  return new Date(Date.parse(isoDate) + dayCount * DAY_MS).toISOString().slice(0, 10);
-}
-
-/** Sunday is 0. */
-export function getWeekday(isoDate: string): number {
-  return new Date(isoDate).getUTCDay();
-}
+export { addDays as shiftIsoDate } from './calendar/isoDate';

@@ -1,4 +1,5 @@
-import { getWeekday, shiftIsoDate, toInstant, toWallClock } from '../timeZone';
+import { addDays, getEpochDayWeekday, toEpochDay } from '../calendar/isoDate';
+import { toInstant, toWallClock } from '../timeZone';
 import type { ScheduleSlot } from './schemas';
 import { coversTime, endsOnNextDay } from './slotTimes';
 
@@ -10,9 +11,13 @@ export interface Broadcast {
 }
 
 /** A station's slots with the zone in which their times are written. */
-export interface Schedule {
+interface Schedule {
   slots: readonly ScheduleSlot[];
   timeZone: string;
+}
+
+function getWeekday(isoDate: string): number {
+  return getEpochDayWeekday(toEpochDay(isoDate));
 }
 
 export function findSlotOnAir(
@@ -26,7 +31,7 @@ export function findSlotOnAir(
 }
 
 function createBroadcast(slot: ScheduleSlot, startDate: string, timeZone: string): Broadcast {
-  const endDate = endsOnNextDay(slot) ? shiftIsoDate(startDate, 1) : startDate;
+  const endDate = endsOnNextDay(slot) ? addDays(startDate, 1) : startDate;
   return {
     slot,
     startsAt: toInstant({ isoDate: startDate, clockTime: slot.start }, timeZone),
@@ -41,7 +46,7 @@ export function findBroadcastOnAir(
   const slot = findSlotOnAir(slots, timeZone, instant);
   if (!slot) return undefined;
   const { isoDate } = toWallClock(instant, timeZone);
-  const startDate = slot.weekday === getWeekday(isoDate) ? isoDate : shiftIsoDate(isoDate, -1);
+  const startDate = slot.weekday === getWeekday(isoDate) ? isoDate : addDays(isoDate, -1);
   return createBroadcast(slot, startDate, timeZone);
 }
 
@@ -57,7 +62,7 @@ export function listBroadcasts({ slots, timeZone }: Schedule, from: Date, to: Da
   const lastDate = toWallClock(to, timeZone).isoDate;
 
   const broadcasts: Broadcast[] = [];
-  for (let isoDate = firstDate; isoDate <= lastDate; isoDate = shiftIsoDate(isoDate, 1)) {
+  for (let isoDate = firstDate; isoDate <= lastDate; isoDate = addDays(isoDate, 1)) {
     const weekday = getWeekday(isoDate);
     for (const slot of slots) {
       if (slot.weekday === weekday) broadcasts.push(createBroadcast(slot, isoDate, timeZone));
@@ -71,13 +76,23 @@ export function listBroadcasts({ slots, timeZone }: Schedule, from: Date, to: Da
   );
 }
 
-/** The broadcasts that start on `isoDate` for a listener in `listenerTimeZone`. */
-export function listDayBroadcasts(
+/**
+ * The broadcasts that start on `isoDate` for a listener in `listenerTimeZone`. Today's list begins
+ * with a broadcast from yesterday while that is still on air.
+ */
+export function listDaySchedule(
   schedule: Schedule,
   isoDate: string,
   listenerTimeZone: string,
+  now: Date,
 ): Broadcast[] {
   const getMidnight = (date: string) =>
     toInstant({ isoDate: date, clockTime: '00:00' }, listenerTimeZone);
-  return listBroadcasts(schedule, getMidnight(isoDate), getMidnight(shiftIsoDate(isoDate, 1)));
+  const dayStart = getMidnight(isoDate);
+  const dayEnd = getMidnight(addDays(isoDate, 1));
+
+  const isToday = dayStart <= now && now < dayEnd;
+  const onAirSince = isToday ? findBroadcastOnAir(schedule, now)?.startsAt : undefined;
+  const from = onAirSince && onAirSince < dayStart ? onAirSince : dayStart;
+  return listBroadcasts(schedule, from, dayEnd);
 }

@@ -49,6 +49,9 @@ export const stationScheduleSchema = z.object({
   slots: z.record(z.string(), scheduleSlotSchema).default({}),
 });
 
+export const scheduledStationSchema = stationSchema.extend({ slots: z.array(scheduleSlotSchema) });
+export type ScheduledStation = z.infer<typeof scheduledStationSchema>;
+
 export const episodeSchema = z.object({
   id: idSchema,
   stationId: idSchema,

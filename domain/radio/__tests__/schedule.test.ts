@@ -5,11 +5,12 @@ import {
   findBroadcastOnAir,
   findSlotOnAir,
   getBroadcastProgress,
-  listDayBroadcasts,
+  listDaySchedule,
 } from '../schedule';
 
 const CAIRO = 'Africa/Cairo';
 const NEW_YORK = 'America/New_York';
+const NOW = new Date('2027-01-04T12:00:00Z');
 const [SUNDAY, FRIDAY, SATURDAY] = [0, 5, 6];
 
 function buildSlot(weekday, start, end) {
@@ -79,7 +80,7 @@ test.each([
 ])('a Friday show at 20:00 in Cairo is listed in New York on %s at %s', (isoDate, clockTime) => {
   const schedule = buildSchedule(buildSlot(FRIDAY, '20:00', '21:00'));
 
-  const [broadcast] = listDayBroadcasts(schedule, isoDate, NEW_YORK);
+  const [broadcast] = listDaySchedule(schedule, isoDate, NEW_YORK, NOW);
 
   expect(toWallClock(broadcast.startsAt, NEW_YORK)).toEqual({ isoDate, clockTime });
 });
@@ -88,7 +89,7 @@ test('a show early on Sunday in Cairo is listed on Saturday in New York', () => 
   const schedule = buildSchedule(buildSlot(SUNDAY, '05:00', '08:00'));
 
   const broadcastCounts = ['2027-01-09', '2027-01-10'].map(
-    (isoDate) => listDayBroadcasts(schedule, isoDate, NEW_YORK).length,
+    (isoDate) => listDaySchedule(schedule, isoDate, NEW_YORK, NOW).length,
   );
 
   expect(broadcastCounts).toEqual([1, 0]);
@@ -97,7 +98,7 @@ test('a show early on Sunday in Cairo is listed on Saturday in New York', () => 
 test("a day's broadcasts are in order of their start", () => {
   const slots = [buildSlot(SUNDAY, '01:00', '02:00'), buildSlot(SATURDAY, '20:00', '21:00')];
 
-  const broadcasts = listDayBroadcasts(buildSchedule(...slots), '2027-01-09', NEW_YORK);
+  const broadcasts = listDaySchedule(buildSchedule(...slots), '2027-01-09', NEW_YORK, NOW);
 
   expect(broadcasts.map(({ slot }) => slot.start)).toEqual(['20:00', '01:00']);
 });
@@ -105,5 +106,15 @@ test("a day's broadcasts are in order of their start", () => {
 test('a slot in the hour that daylight saving time skips is not listed on that day', () => {
   const schedule = buildSchedule(buildSlot(FRIDAY, '00:00', '01:00'));
 
-  expect(listDayBroadcasts(schedule, '2027-04-30', CAIRO)).toEqual([]);
+  expect(listDaySchedule(schedule, '2027-04-30', CAIRO, NOW)).toEqual([]);
+});
+
+test("yesterday's night show is listed today only while it is on air", () => {
+  const schedule = buildSchedule(buildSlot(SATURDAY, '23:00', '04:00'));
+
+  const broadcastCounts = ['2027-01-10T03:59+02:00', '2027-01-10T04:00+02:00'].map(
+    (time) => listDaySchedule(schedule, '2027-01-10', CAIRO, new Date(time)).length,
+  );
+
+  expect(broadcastCounts).toEqual([1, 0]);
 });

@@ -1,5 +1,12 @@
-import type { GetContext } from '../serverContext';
+import { onSchedule } from 'firebase-functions/scheduler';
 
-export function createEditorFunctions(_getContext: GetContext) {
-  return {};
+import type { GetContext } from '../serverContext';
+import { checkStreams } from './checkStreams';
+
+export function createEditorFunctions(getContext: GetContext) {
+  return {
+    checkStreams: onSchedule({ schedule: 'every 30 minutes', timeoutSeconds: 540 }, () =>
+      checkStreams(getContext()),
+    ),
+  };
 }

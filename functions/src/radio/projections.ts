@@ -1,6 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import type { ScheduleSlot, Station } from '@/domain/radio/schemas';
+import { getStreamCheckId, type StreamCheck } from '@/domain/radio/streamChecks';
+import type { Channel } from '@/domain/watch/schemas';
 
 import type { DocumentWrite, Projection } from '../content/projection';
 
@@ -35,9 +37,26 @@ const projectSlots: Projection<ScheduleSlot> = async (_firestore, changes) => {
   ];
 };
 
-const projectStations: Projection<Station> = async (_firestore, changes) =>
-  changes.flatMap(({ before, after }) =>
-    before && !after ? { operation: 'delete', path: `stationSchedules/${before.id}` } : [],
-  );
+function deleteStreamCheck(contentType: StreamCheck['contentType'], itemId: string): DocumentWrite {
+  return { operation: 'delete', path: `streamChecks/${getStreamCheckId(contentType, itemId)}` };
+}
 
-export const RADIO_PROJECTIONS = { scheduleSlots: projectSlots, stations: projectStations };
+const projectStations: Projection<Station> = async (_firestore, changes) =>
+  changes.flatMap(({ before, after }) => {
+    if (!before || before.streamUrl === after?.streamUrl) return [];
+    const writes = [deleteStreamCheck('stations', before.id)];
+    if (!after) writes.push({ operation: 'delete', path: `stationSchedules/${before.id}` });
+    return writes;
+  });
+
+const projectChannels: Projection<Channel> = async (_firestore, changes) =>
+  changes.flatMap(({ before, after }) => {
+    if (!before || (after?.active && before.hlsUrl === after.hlsUrl)) return [];
+    return [deleteStreamCheck('channels', before.id)];
+  });
+
+export const RADIO_PROJECTIONS = {
+  scheduleSlots: projectSlots,
+  stations: projectStations,
+  channels: projectChannels,
+};

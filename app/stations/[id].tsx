@@ -1,0 +1,35 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { StackScreen } from '@/components/navigation';
+import { StationDetail, StationDetailSkeleton } from '@/components/radio/StationDetail';
+import { MissingItemScreen } from '@/components/watch/MissingItemScreen';
+import { getLocalizedName } from '@/domain/localization';
+import { useStations } from '@/hooks/radio/useStations';
+import { useLocale } from '@/hooks/useLocale';
+
+export default function StationScreen() {
+  const { t, language } = useLocale();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useStations();
+  const station = query.data?.find((candidate) => candidate.id === id);
+
+  if (!station) {
+    return (
+      <MissingItemScreen
+        title={t('navigation.listen.radio')}
+        query={query}
+        skeleton={<StationDetailSkeleton />}
+        notFound={{
+          icon: 'radio-outline',
+          title: t('radio.notFound.title'),
+          message: t('radio.notFound.message'),
+        }}
+      />
+    );
+  }
+  return (
+    <StackScreen title={getLocalizedName(station, language)}>
+      <StationDetail key={station.id} station={station} />
+    </StackScreen>
+  );
+}

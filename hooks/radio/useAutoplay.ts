@@ -1,0 +1,20 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useAudioController } from '@/contexts/PlaybackContext';
+import { findSlotOnAir } from '@/domain/radio/schedule';
+import { toStationItem } from '@/lib/radio/audioItems';
+import type { ListedStation } from '@/lib/radio/stations';
+
+/** Starts `station` once each time that the route receives the `autoplay` parameter. */
+export function useAutoplay(station: ListedStation): void {
+  const { autoplay } = useLocalSearchParams<{ autoplay?: string }>();
+  const controller = useAudioController();
+
+  useEffect(() => {
+    if (!autoplay) return;
+    router.setParams({ autoplay: undefined });
+    const slotOnAir = findSlotOnAir(station.slots, station.timeZone, new Date());
+    controller.playItem(toStationItem(station, slotOnAir));
+  }, [autoplay, controller, station]);
+}
