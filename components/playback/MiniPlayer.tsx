@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     start: radius.lg,
     end: radius.lg,
-    bottom: 0,
+    bottom: 2,
     flexDirection: 'row',
     height: 2,
   },

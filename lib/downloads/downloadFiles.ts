@@ -2,7 +2,7 @@ import { Directory, File, FileMode, Paths, type DownloadProgress } from 'expo-fi
 
 import { getItemKey } from '@/lib/playback/audioItem';
 
-import type { DownloadFailure, DownloadItem } from './downloadRecords';
+import type { DownloadFailure, DownloadItem, DownloadRecord } from './downloadRecords';
 import { detectExtension, HEADER_BYTE_COUNT } from './fileFormat';
 
 export const DOWNLOADS_DIRECTORY_NAME = 'downloads';
@@ -27,8 +27,12 @@ function getPartialFile(): File {
   return new File(Paths.cache, 'download.partial');
 }
 
+function getDownloadsDirectory(): Directory {
+  return new Directory(Paths.document, DOWNLOADS_DIRECTORY_NAME);
+}
+
 function getDownloadedFile(fileName: string): File {
-  return new File(Paths.document, DOWNLOADS_DIRECTORY_NAME, fileName);
+  return new File(getDownloadsDirectory(), fileName);
 }
 
 function deleteIfPresent(file: File): void {
@@ -41,6 +45,14 @@ export function hasDownloadedFile(fileName: string): boolean {
 
 export function deleteDownloadedFile(fileName: string): void {
   deleteIfPresent(getDownloadedFile(fileName));
+}
+
+/** Deletes files whose record was cancelled, lost with corrupt storage or never written. */
+export function deleteUnlistedFiles(records: DownloadRecord[]): void {
+  const fileNames = new Set(records.map((record) => record.fileName));
+  for (const file of getDownloadsDirectory().list()) {
+    if (!fileNames.has(file.name)) file.delete();
+  }
 }
 
 export function deletePartialFile(): void {
@@ -62,7 +74,7 @@ async function storeFile(file: File, item: DownloadItem): Promise<TransferResult
 
   const fileName = `${getItemKey(item)}.${extension}`;
   const byteCount = file.size;
-  new Directory(Paths.document, DOWNLOADS_DIRECTORY_NAME).create({ idempotent: true });
+  getDownloadsDirectory().create({ idempotent: true });
   await file.move(getDownloadedFile(fileName), { overwrite: true });
   return { status: 'completed', fileName, byteCount };
 }

@@ -11,6 +11,7 @@ import type { DataUsage } from './dataUsage';
 import {
   deleteDownloadedFile,
   deletePartialFile,
+  deleteUnlistedFiles,
   DOWNLOADS_DIRECTORY_NAME,
   hasDownloadedFile,
   transferFile,
@@ -78,7 +79,8 @@ export class DownloadManager {
 
   /** Also retries a failed download. A completed one is left as it is. */
   enqueueDownload(item: DownloadItem, { canUseMobileData = false } = {}): void {
-    if (this.getRecord(item)?.status === 'completed') return;
+    const status = this.getRecord(item)?.status;
+    if (status === 'completed' || (status === 'queued' && !canUseMobileData)) return;
     this.saveRecord({ item, status: 'queued', canUseMobileData });
   }
 
@@ -163,9 +165,8 @@ export class DownloadManager {
     if (!abortController.signal.aborted) {
       this.saveRecord({ item, ...result });
       if (result.status === 'failed') showToast(i18n.t(`downloads.failures.${result.failure}`));
-    } else if (result.status === 'completed') {
-      deleteDownloadedFile(result.fileName);
     }
+    if (result.status === 'completed') deleteUnlistedFiles(this.recordsStore.getState());
     this.transferStore.setState(undefined, true);
     this.processQueue();
   }

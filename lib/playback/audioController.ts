@@ -1,20 +1,19 @@
 import { createStore } from 'zustand/vanilla';
 
-import { languageSchema } from '@/domain/fields';
 import type { DownloadManager } from '@/lib/downloads/downloadManager';
-import { i18n } from '@/lib/i18n';
 
 import { AudioEngine } from './audioEngine';
 import { acquireAudioFocus } from './audioFocus';
 import { isLiveItem, isSameItem, type AudioItem } from './audioItem';
+import { AudioStream } from './audioStream';
 import { ListenerSet } from './listenerSet';
 import type { ListeningHistory } from './listeningHistory';
 import { getSavedRate, saveRate, type RatesStore } from './playbackRates';
-import { IDLE_PLAYBACK_STATE } from './playbackState';
+import { getExpectedDurationSec, IDLE_PLAYBACK_STATE } from './playbackState';
 import { hasReachedEnd } from './positions';
 import type { SeriesQueue } from './seriesQueue';
 import { hasTimerExpired, type SleepTimer } from './sleepTimer';
-import { StreamSession, type StreamNetwork } from './streamSession';
+import type { StreamNetwork } from './streamSession';
 import { isPlayRequested, type StreamStatus } from './streamStatus';
 
 interface AudioDependencies {
@@ -36,55 +35,39 @@ export class AudioController {
 
   private readonly focusOwner = { interrupt: () => this.pause() };
   private readonly engine: AudioEngine;
-  private readonly session: StreamSession;
-  private sourceUri = '';
+  private readonly stream: AudioStream;
   /** True from the end of the item until the next seek. */
   private isFinished = false;
-  /** iOS keeps its lock-screen controls after `stop`, and their Play reopens this item. */
-  private stoppedItem?: AudioItem;
 
   constructor(private readonly dependencies: AudioDependencies) {
     this.engine = new AudioEngine({
       onPosition: (isAdvancing) => (isAdvancing ? this.handleProgress() : this.publishPosition()),
-      onStall: () => this.session.reportStall(),
-      onError: () => this.handleError(),
+      onStall: () => this.stream.session.reportStall(),
+      onError: () => this.stream.reportError(),
       onEnd: () => this.handleEnd(),
       onSystemPause: () => this.pause(),
-      onSystemPlay: () => (this.stoppedItem ? this.playItem(this.stoppedItem) : this.resume()),
+      onSystemPlay: () => (this.state.item ? this.resume() : this.engine.pause()),
     });
-    const player = {
-      load: () => this.engine.loadSource(this.sourceUri, this.getPositionSec()),
-      play: () => this.engine.play(),
-      pause: () => this.engine.pause(),
-    };
-    this.session = new StreamSession(player, dependencies.network);
+    this.stream = new AudioStream(this.engine, dependencies.network, dependencies.downloads);
+    this.stream.session.store.subscribe((status) => this.handleStatusChange(status));
   }
 
-  private get item(): AudioItem | undefined {
-    return this.store.getState().item;
+  private get state() {
+    return this.store.getState();
   }
 
-  /** Follows the network, downloads and language. The returned function releases the player. */
+  /** The returned function releases the player without saving, as when the app is killed. */
   startMonitoring(): () => void {
-    const updateLockScreen = () => this.updateLockScreen();
-    i18n.on('languageChanged', updateLockScreen);
-    const subscriptions = [
-      this.session.monitorNetwork(),
-      this.session.store.subscribe((status) => this.handleStatusChange(status)),
-      this.dependencies.downloads.recordsStore.subscribe(() => this.updateSource()),
-      () => i18n.off('languageChanged', updateLockScreen),
-    ];
+    const stopMonitoring = this.stream.startMonitoring();
     return () => {
-      for (const unsubscribe of subscriptions) unsubscribe();
-      this.session.close();
-      this.engine.releasePlayer();
       this.store.setState(IDLE_PLAYBACK_STATE);
+      stopMonitoring();
     };
   }
 
   /** Starts at `startSec`, or else where the user stopped. The current item is not reloaded. */
   playItem(item: AudioItem, { startSec }: { startSec?: number } = {}): void {
-    const isCurrent = isSameItem(this.item, item) && this.item?.url === item.url;
+    const isCurrent = isSameItem(this.state.item, item) && this.state.item?.url === item.url;
     if (!isCurrent) return this.openItem(item, startSec);
     this.updateItem(item);
     if (startSec !== undefined) void this.seekTo(startSec);
@@ -92,45 +75,42 @@ export class AudioController {
   }
 
   toggleItem(item: AudioItem): void {
-    if (isSameItem(this.item, item) && isPlayRequested(this.store.getState().status)) this.pause();
+    if (isSameItem(this.state.item, item) && isPlayRequested(this.state.status)) this.pause();
     else this.playItem(item);
   }
 
   /** Relabels the current item, such as a station whose show has changed. */
   updateItem(item: AudioItem): void {
-    if (!isSameItem(this.item, item)) return;
+    if (!isSameItem(this.state.item, item)) return;
+    this.dependencies.history.addItem(item);
     this.store.setState({ item });
-    this.updateLockScreen();
-    this.updateSource();
+    this.stream.updateItem(item);
   }
 
   resume(): void {
-    if (!this.item) return;
+    if (!this.state.item) return;
     if (this.isFinished) void this.seekTo(0);
     this.prepareToPlay();
-    this.session.resume();
+    this.stream.session.resume();
   }
 
   pause(): void {
-    this.session.pause();
+    this.stream.session.pause();
   }
 
   stop(): void {
-    this.session.close();
-    this.stoppedItem ??= this.item;
-    this.engine.unloadSource(0);
-    this.engine.removeFromLockScreen();
+    this.stream.closeItem();
     this.store.setState(IDLE_PLAYBACK_STATE);
   }
 
   getPositionSec(): number {
-    return this.item && !isLiveItem(this.item) ? this.engine.positionSec : 0;
+    return this.stream.getPositionSec();
   }
 
   async seekTo(positionSec: number): Promise<void> {
-    if (!this.item || isLiveItem(this.item)) return;
-    const maxPositionSec = this.store.getState().durationSec || Infinity;
-    const seek = this.engine.seekTo(Math.min(Math.max(0, positionSec), maxPositionSec));
+    const { item, durationSec } = this.state;
+    if (!item || isLiveItem(item)) return;
+    const seek = this.engine.seekTo(Math.min(Math.max(0, positionSec), durationSec || Infinity));
     this.isFinished = false;
     this.publishPosition();
     this.savePosition();
@@ -142,13 +122,9 @@ export class AudioController {
   }
 
   /** Sets the speed for items of `kind`, by default the kind of the current item. */
-  setRate(kindRate: number, kind = this.item?.kind): void {
-    const { ratesStore } = this.dependencies;
-    if (kind) saveRate(ratesStore, kind, kindRate);
-    if (!this.item) return;
-    const rate = getSavedRate(ratesStore.getState(), this.item.kind);
-    this.engine.setRate(rate);
-    this.store.setState({ rate });
+  setRate(rate: number, kind = this.state.item?.kind): void {
+    if (kind) saveRate(this.dependencies.ratesStore, kind, rate);
+    if (this.state.item) this.applySavedRate(this.state.item);
   }
 
   setMuted(isMuted: boolean): void {
@@ -160,73 +136,46 @@ export class AudioController {
     this.store.setState({ sleepTimer });
   }
 
-  private openItem(item: AudioItem, startSec?: number): void {
-    const { history, queue, ratesStore } = this.dependencies;
+  private openItem(item: AudioItem, startSec = this.dependencies.history.getResumeSec(item)): void {
     this.savePosition();
-    const positionSec = startSec ?? history.getResumeSec(item);
-    const rate = getSavedRate(ratesStore.getState(), item.kind);
-    const { sleepTimer } = this.store.getState();
-
-    this.stoppedItem = undefined;
     this.isFinished = false;
-    this.engine.unloadSource(positionSec);
-    this.engine.setRate(rate);
-    this.engine.setMuted(false);
-    history.addItem(item);
-    queue.setCurrentItem(item);
-    this.store.setState({
-      item,
-      rate,
-      status: 'loading',
-      isMuted: false,
-      positionSec: Math.floor(positionSec),
-      durationSec: item.durationSec ?? 0,
-      sleepTimer: isLiveItem(item) && sleepTimer?.type === 'endOfItem' ? undefined : sleepTimer,
-    });
+    this.dependencies.history.addItem(item);
+    this.dependencies.queue.setCurrentItem(item);
+    if (isLiveItem(item) && this.state.sleepTimer?.type === 'endOfItem') {
+      this.setSleepTimer(undefined);
+    }
+    const timeline = { positionSec: Math.floor(startSec), durationSec: item.durationSec ?? 0 };
+    this.store.setState({ item, ...timeline, status: 'loading', isMuted: false });
+    this.applySavedRate(item);
     this.prepareToPlay();
-    this.updateLockScreen();
-    this.session.open(this.selectSource(item));
+    this.stream.openItem(item, startSec);
+    // The session reports no change when the previous item had the same status.
+    this.store.setState({ status: this.stream.session.store.getState() });
+  }
+
+  private applySavedRate({ kind }: AudioItem): void {
+    const rate = getSavedRate(this.dependencies.ratesStore.getState(), kind);
+    this.engine.setRate(rate);
+    this.store.setState({ rate });
   }
 
   private prepareToPlay(): void {
     // A timer that ran out during a pause must not stop what the user starts afterwards.
-    if (this.hasSleepTimerExpired()) this.setSleepTimer(undefined);
+    if (hasTimerExpired(this.state.sleepTimer, Date.now())) this.setSleepTimer(undefined);
     void acquireAudioFocus(this.focusOwner);
   }
 
-  private hasSleepTimerExpired(): boolean {
-    return hasTimerExpired(this.store.getState().sleepTimer, Date.now());
-  }
-
-  private selectSource(item: AudioItem) {
-    const downloadUri = this.dependencies.downloads.getLocalUri(item);
-    this.sourceUri = downloadUri ?? item.url;
-    const isLocal = downloadUri !== undefined || item.url.startsWith('file:');
-    return { isLive: isLiveItem(item), isLocal };
-  }
-
-  /** Moves to the file when the item's download completes, and back when it is removed. */
-  private updateSource(): void {
-    if (!this.item) return;
-    const previousUri = this.sourceUri;
-    const source = this.selectSource(this.item);
-    if (this.sourceUri !== previousUri) this.session.replaceSource(source);
-  }
-
-  private updateLockScreen(): void {
-    if (!this.item) return;
-    const language = languageSchema.parse(i18n.language);
-    const metadata = { title: this.item.title[language], artist: this.item.subtitle[language] };
-    this.engine.showOnLockScreen(metadata, isLiveItem(this.item));
+  private finishSleepTimer(): void {
+    this.pause();
+    this.setSleepTimer(undefined);
   }
 
   private savePosition(): void {
-    if (!this.item || this.isFinished) return;
-    this.dependencies.history.savePosition(this.item, this.getPositionSec());
+    if (!this.isFinished) this.dependencies.history.savePosition(this.state);
   }
 
   private publishPosition(): void {
-    const state = this.store.getState();
+    const { state } = this;
     if (!state.item || isLiveItem(state.item)) return;
     const positionSec = Math.floor(this.engine.positionSec);
     const durationSec = this.engine.durationSec || state.durationSec;
@@ -241,43 +190,28 @@ export class AudioController {
   }
 
   private handleProgress(): void {
-    const { item } = this;
+    const { item, sleepTimer } = this.state;
     if (!item) return;
     this.publishPosition();
-    this.session.reportProgress();
-    this.dependencies.history.trackPosition(item, this.getPositionSec());
-    if (this.hasSleepTimerExpired()) {
-      this.pause();
-      this.setSleepTimer(undefined);
-    } else {
-      this.progressListeners.emit(this.getPositionSec(), item);
-    }
-  }
-
-  private handleError(): void {
-    const wasFileMissing = this.item && this.dependencies.downloads.discardIfMissing(this.item);
-    if (!wasFileMissing) this.session.reportError();
+    this.stream.session.reportProgress();
+    this.dependencies.history.trackPosition(this.state);
+    if (hasTimerExpired(sleepTimer, Date.now())) this.finishSleepTimer();
+    else this.progressListeners.emit(this.getPositionSec(), item);
   }
 
   private handleEnd(): void {
-    const { item, durationSec, sleepTimer } = this.store.getState();
+    const { item, sleepTimer } = this.state;
     if (!item) return;
-    const expectedDurationSec = Math.max(durationSec, item.durationSec ?? 0);
-    if (isLiveItem(item) || !hasReachedEnd(this.getPositionSec(), expectedDurationSec)) {
-      return this.session.reportError();
-    }
+    const isComplete = hasReachedEnd(this.getPositionSec(), getExpectedDurationSec(this.state));
+    if (isLiveItem(item) || !isComplete) return this.stream.session.reportError();
 
     const [nextItem] = this.dependencies.queue.store.getState().items;
     this.isFinished = true;
-    this.dependencies.history.markFinished(item);
-    this.session.reportEnd();
+    this.dependencies.history.markFinished(this.state);
+    this.stream.session.reportEnd();
     this.endListeners.emit(item);
-    if (sleepTimer?.type === 'endOfItem' || this.hasSleepTimerExpired()) {
-      // An end listener may have restarted the item for a loop.
-      this.pause();
-      this.setSleepTimer(undefined);
-    } else if (nextItem) {
-      this.openItem(nextItem);
-    }
+    const isTimerDue = sleepTimer?.type === 'endOfItem' || hasTimerExpired(sleepTimer, Date.now());
+    if (isTimerDue) this.finishSleepTimer();
+    else if (nextItem) this.openItem(nextItem);
   }
 }

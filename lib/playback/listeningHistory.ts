@@ -3,6 +3,7 @@ import * as z from 'zod';
 import type { PersistedStore, StoreDefinition } from '@/lib/storage/deviceStorage';
 
 import { audioItemSchema, excludeItem, getPositionType, type AudioItem } from './audioItem';
+import { getExpectedDurationSec, type PlaybackState } from './playbackState';
 import type { SavedPositions } from './positions';
 
 const MAX_RECENT_ITEM_COUNT = 50;
@@ -14,9 +15,11 @@ export const RECENT_ITEMS_STORE: StoreDefinition<AudioItem[]> = {
   initialState: [],
 };
 
-function buildPositionUpdate(item: AudioItem, positionSec: number) {
-  const itemType = getPositionType(item);
-  return itemType && { itemType, itemId: item.id, positionSec, durationSec: item.durationSec ?? 0 };
+function buildPositionUpdate(state: PlaybackState) {
+  const { item, positionSec } = state;
+  const itemType = item && getPositionType(item);
+  if (!itemType) return undefined;
+  return { itemType, itemId: item.id, positionSec, durationSec: getExpectedDurationSec(state) };
 }
 
 /** Records what "Continue listening" shows. It ignores kinds that have no saved position. */
@@ -42,18 +45,18 @@ export class ListeningHistory {
     this.updateItems((items) => excludeItem(items, item));
   }
 
-  trackPosition(item: AudioItem, positionSec: number): void {
-    const update = buildPositionUpdate(item, positionSec);
+  trackPosition(state: PlaybackState): void {
+    const update = buildPositionUpdate(state);
     if (update) this.positions.trackPosition(update);
   }
 
-  savePosition(item: AudioItem, positionSec: number): void {
-    const update = buildPositionUpdate(item, positionSec);
+  savePosition(state: PlaybackState): void {
+    const update = buildPositionUpdate(state);
     if (update) this.positions.savePosition(update);
   }
 
-  markFinished(item: AudioItem): void {
-    const update = buildPositionUpdate(item, item.durationSec ?? 0);
+  markFinished(state: PlaybackState): void {
+    const update = buildPositionUpdate(state);
     if (update) this.positions.markFinished(update);
   }
 

@@ -23,3 +23,8 @@ export const IDLE_PLAYBACK_STATE: PlaybackState = {
   isMuted: false,
   sleepTimer: undefined,
 };
+
+/** A truncated file reports its own short length, so the catalogue's length counts if it is longer. */
+export function getExpectedDurationSec({ item, durationSec }: PlaybackState): number {
+  return Math.round(Math.max(durationSec, item?.durationSec ?? 0));
+}

@@ -131,6 +131,15 @@ test('"Remove all" deletes the files after a confirmation', async () => {
   await waitFor(() => expect(listStoredFiles()).toEqual([]));
 });
 
+test('a file whose record was lost is deleted with the next download', async () => {
+  const { File, Paths } = fileSystemModule;
+  new File(Paths.document, 'downloads', 'sermon-lost.mp3').create({ intermediates: true });
+
+  await completeDownload();
+
+  expect(listStoredFiles()).toEqual([DOWNLOADED_FILE]);
+});
+
 test('cancelling a download leaves no file', async () => {
   await downloadFirstHalf();
 
@@ -140,7 +149,7 @@ test('cancelling a download leaves no file', async () => {
   await waitFor(() => expect(listStoredFiles()).toEqual([]));
 });
 
-test('a download that the app was closed during starts again on the next launch', async () => {
+test('a download interrupted by closing the app starts again on the next launch', async () => {
   await downloadFirstHalf();
   await closeApp();
   await waitFor(() => expect(listStoredFiles()).toEqual([]));

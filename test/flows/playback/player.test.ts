@@ -206,6 +206,15 @@ describe('Saved', () => {
     expect(screen.getByText('Resume at 12:30 · 48 min left')).toBeOnTheScreen();
   });
 
+  test('the time left of a sermon without a catalogue length comes from its file', async () => {
+    await startPlayer(buildAudioItem({ durationSec: undefined }));
+    await scrubTo(750);
+
+    await pressControl('Close the player');
+
+    expect(await screen.findByText('Now playing · 48 min left')).toBeOnTheScreen();
+  });
+
   test('a finished sermon leaves Continue listening', async () => {
     await startPlayer();
     await scrubTo(3590);

@@ -9,7 +9,7 @@ const INEXACT_SEEK_OFFSET_SEC = 3;
 
 const isAndroid = () => Platform.OS === 'android';
 
-/** expo-audio's `AudioPlayer`, with the behaviour of ExoPlayer or AVPlayer by `Platform.OS`. */
+/** The patched expo-audio `AudioPlayer`. `Platform.OS` selects ExoPlayer's or AVPlayer's behaviour. */
 export class NativeAudioPlayer {
   /** `idle`, `loading`, `ready`, `stalled` or `ended`. */
   state = 'idle';
@@ -40,14 +40,21 @@ export class NativeAudioPlayer {
     return this.playWhenReady && this.state === 'ready';
   }
 
+  get paused() {
+    return isAndroid() ? !this.playing : !this.playWhenReady;
+  }
+
+  get isBuffering() {
+    return this.state === 'loading' || this.state === 'stalled';
+  }
+
   get currentStatus() {
-    const isStalledOnAndroid = isAndroid() && this.state === 'stalled';
     return {
       currentTime: this.currentTime,
       duration: this.duration,
-      playing: isStalledOnAndroid ? this.playWhenReady : this.playing,
+      playing: isAndroid() && this.isBuffering ? this.playWhenReady : this.playing,
       isLoaded: this.isLoaded || this.state === 'ended',
-      isBuffering: this.state === 'loading' || this.state === 'stalled',
+      isBuffering: this.isBuffering,
       didJustFinish: false,
       error: null,
     };
@@ -101,10 +108,10 @@ export class NativeAudioPlayer {
 
   /** What the lock screen calls. On Android it does not request the audio focus. */
   setPlayWhenReady(playWhenReady) {
-    const wasPlaying = this.playing;
+    const wasPlaying = this.currentStatus.playing;
     this.playWhenReady = playWhenReady;
     if (isAndroid() && !playWhenReady) this.hasAudioFocus = false;
-    if (this.playing !== wasPlaying) this.emitStatus();
+    if (this.currentStatus.playing !== wasPlaying) this.emitStatus();
   }
 
   async seekTo(positionSec, toleranceBeforeMs, toleranceAfterMs) {
