@@ -1,5 +1,10 @@
 import { useRef, type Ref } from 'react';
-import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type TextInput as NativeTextInput,
+} from 'react-native';
 
 import { ScreenFooter } from '@/components/navigation';
 import {
@@ -21,6 +26,8 @@ import { useComposer, type ComposerCallbacks } from '@/hooks/forums/useComposer'
 import { useLocale } from '@/hooks/useLocale';
 
 const COMPOSER_HEIGHT = 50;
+const INPUT_LINE_HEIGHT = 26;
+const INPUT_PADDING = 11;
 
 interface ComposerProps extends ComposerCallbacks {
   discussion: Discussion;
@@ -37,6 +44,7 @@ function MemberComposer({
   const label = t(`forums.${discussion.collectionName}.placeholder`);
   const length = composer.values.text.trim().length;
   const isTooLong = length > maxTextLength;
+  const singleLineHeight = INPUT_LINE_HEIGHT * useWindowDimensions().fontScale + 2 * INPUT_PADDING;
 
   return (
     <>
@@ -51,7 +59,7 @@ function MemberComposer({
             value={composer.values.text}
             onChangeText={(text) => composer.changeValues({ text })}
             hasError={isTooLong}
-            style={styles.input}
+            style={[styles.input, composer.values.text === '' && { height: singleLineHeight }]}
           />
         </View>
         <IconButton
@@ -107,7 +115,7 @@ const styles = StyleSheet.create({
   footer: { borderTopWidth: 1 },
   fill: { flex: 1 },
   inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  input: { minHeight: COMPOSER_HEIGHT - 2, maxHeight: 140 },
+  input: { minHeight: COMPOSER_HEIGHT - 2, maxHeight: 140, paddingVertical: INPUT_PADDING },
   count: { marginTop: -spacing.xs, paddingHorizontal: spacing.xs },
   prompt: {
     flexDirection: 'row',

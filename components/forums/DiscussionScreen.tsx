@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { ScreenList, StackScreen } from '@/components/navigation';
-import { Button, EmptyState, QueryContent, SkeletonRows, Text } from '@/components/ui';
+import { Button, EmptyState, QueryContent, Section, SkeletonRows } from '@/components/ui';
 import type { Discussion } from '@/domain/forums/discussion';
 import type { Message } from '@/domain/forums/schemas';
 import type { ComposerCallbacks } from '@/hooks/forums/useComposer';
@@ -12,6 +12,8 @@ import { useLocale } from '@/hooks/useLocale';
 import { Composer } from './Composer';
 import { ListenerBanner } from './ListenerBanner';
 import { MessageView } from './MessageView';
+
+const MIN_MESSAGES_FOR_SHORTCUT = 8;
 
 interface DiscussionScreenProps extends Pick<ComposerCallbacks, 'confirmSend'> {
   discussion: Discussion;
@@ -40,6 +42,7 @@ export function DiscussionScreen({
   const messages = useMessages(discussion);
   const listRef = useRef<FlashListRef<Message>>(null);
   const [sentMessageId, setSentMessageId] = useState<string>();
+  const isLong = (messages.data?.length ?? 0) >= MIN_MESSAGES_FOR_SHORTCUT;
 
   // The listener can deliver a message before or after its send resolves.
   const deliveredMessageId = messages.data?.find(({ id }) => id === sentMessageId)?.id;
@@ -65,19 +68,25 @@ export function DiscussionScreen({
         header={
           <>
             {header}
-            <Text variant="section" role="heading">
-              {heading ?? t(`forums.${collectionName}.heading`)}
-            </Text>
-            {(messages.hasNextPage || messages.isLoadingNextPage) && (
-              <Button
-                variant="secondary"
-                icon="chevron-up"
-                isCompact
-                label={t(`forums.${collectionName}.showEarlier`)}
-                isBusy={messages.isLoadingNextPage}
-                onPress={messages.loadNextPage}
-              />
-            )}
+            <Section
+              title={heading ?? t(`forums.${collectionName}.heading`)}
+              action={
+                isLong
+                  ? { label: t('forums.goToLatest'), onPress: () => listRef.current?.scrollToEnd() }
+                  : undefined
+              }
+            >
+              {(messages.hasNextPage || messages.isLoadingNextPage) && (
+                <Button
+                  variant="secondary"
+                  icon="chevron-up"
+                  isCompact
+                  label={t(`forums.${collectionName}.showEarlier`)}
+                  isBusy={messages.isLoadingNextPage}
+                  onPress={messages.loadNextPage}
+                />
+              )}
+            </Section>
           </>
         }
         empty={

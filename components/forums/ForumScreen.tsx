@@ -55,7 +55,7 @@ function ForumHeader({ forumId, forum }: { forumId: string; forum?: Forum }) {
 /** The threads of one forum, by latest activity. */
 export function ForumScreen({ forumId }: { forumId: string }) {
   const { t } = useLocale();
-  const forum = useForum(forumId).data;
+  const { data: forum, isLoading } = useForum(forumId);
   const threads = useThreads({ forumId });
 
   if (forum === null) return <NotFoundScreen />;
@@ -64,7 +64,7 @@ export function ForumScreen({ forumId }: { forumId: string }) {
       <ScreenList
         items={threads.data ?? []}
         renderItem={(thread) => <ThreadRow thread={thread} />}
-        header={<ForumHeader forumId={forumId} forum={forum} />}
+        header={(forum || isLoading) && <ForumHeader forumId={forumId} forum={forum} />}
         empty={
           <QueryContent query={threads}>
             {() => (

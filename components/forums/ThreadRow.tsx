@@ -24,7 +24,8 @@ export function ThreadRow({ thread, action }: { thread: Thread; action?: ReactNo
       aria-label={joinDetails(thread.title, subtitle, replyCountLabel)}
       leading={<Avatar id={thread.userId ?? thread.id} name={thread.userId && authorName} />}
       trailing={
-        !action && (
+        !action &&
+        thread.replyCount > 0 && (
           <View style={styles.replyCount}>
             <Icon name="chatbubble-outline" size={18} color="textMuted" />
             <Text variant="captionStrong" color="textMuted">

@@ -1,7 +1,20 @@
 import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 
 import { ScreenScrollView, StackScreen } from '@/components/navigation';
-import { Banner, EmptyState, IconButton, OfflineBanner, QueryContent, Text } from '@/components/ui';
+import {
+  Banner,
+  Card,
+  EmptyState,
+  IconButton,
+  OfflineBanner,
+  QueryContent,
+  Skeleton,
+  SkeletonRows,
+  SkeletonText,
+  Text,
+} from '@/components/ui';
+import { spacing } from '@/constants/layout';
 import { useSession } from '@/contexts/SessionContext';
 import type { Thread } from '@/domain/forums/schemas';
 import { getLocalizedTitle } from '@/domain/localization';
@@ -58,6 +71,18 @@ function ThreadDiscussion({ thread }: { thread: Thread }) {
   );
 }
 
+function ThreadSkeleton() {
+  return (
+    <View style={styles.skeleton}>
+      <Skeleton width="75%" height={32} />
+      <Card>
+        <SkeletonText lineCount={4} />
+      </Card>
+      <SkeletonRows rowCount={3} />
+    </View>
+  );
+}
+
 export function ThreadScreen({ threadId }: { threadId: string }) {
   const { t } = useLocale();
   const query = useThread(threadId);
@@ -67,7 +92,7 @@ export function ThreadScreen({ threadId }: { threadId: string }) {
     <StackScreen title={t('forums.title')}>
       <ScreenScrollView>
         <OfflineBanner />
-        <QueryContent query={query}>
+        <QueryContent query={query} skeleton={<ThreadSkeleton />}>
           {() => (
             <EmptyState
               icon="chatbubbles-outline"
@@ -84,3 +109,7 @@ export function ThreadScreen({ threadId }: { threadId: string }) {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.md, paddingTop: spacing.sm },
+});

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { deleteDoc, doc, setDoc, updateDoc } from 'firebase/firestore';
 
 import {
@@ -41,7 +43,14 @@ const EDITOR_COLLECTIONS = [
   'lectionaryStatus',
   'streamChecks',
 ];
-const SERVER_ONLY_COLLECTIONS = ['deletedContent', 'mediaRecords', 'reportQuotas', 'unnamed'];
+const SERVER_ONLY_COLLECTIONS = [
+  'dailyEntryHashes',
+  'deletedContent',
+  'feedStates',
+  'mediaRecords',
+  'reportQuotas',
+  'unnamed',
+];
 
 // The collection, the actors who get one document, and the actors who list all of them.
 const READ_ACCESS = [
@@ -73,6 +82,14 @@ describe.each(READ_ACCESS)('%s', (name, expectedGetters, expectedListers) => {
 
     for (const request of requests) expect(await findAllowedActors(request)).toEqual([]);
   });
+});
+
+test('the table has a row for every collection that the rules list for reading', () => {
+  const rules = readFileSync('firestore.rules', 'utf8');
+  const lists = rules.match(/allow read: if collection in \[[^\]]+/g).join();
+  const listedNames = [...lists.matchAll(/'(\w+)'/g)].map(([, name]) => name);
+
+  expect(listedNames.sort()).toEqual([...PUBLIC_COLLECTIONS, ...EDITOR_COLLECTIONS].sort());
 });
 
 describe('editor access', () => {

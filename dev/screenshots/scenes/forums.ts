@@ -3,8 +3,8 @@ import type { Scene, SceneControls } from '../scene';
 const THREAD_PATH = '/threads/reading-coptic';
 
 const REPLY_TEXTS = {
-  ar: 'أشكركم على النصائح. سأبدأ بمردّات الشماس هذا الأسبوع، ثم أنتقل إلى الهوس الأول.',
-  en: 'Ask the cantor to record each response for you, then sing along on the way to school.',
+  ar: 'أشكركم على النصائح. سأبدأ بمردّات الشماس هذا الأسبوع.',
+  en: 'Ask the cantor to record each response for you.',
 };
 
 function typeReply({ typeText, t, language }: SceneControls, repeatCount = 1) {
@@ -23,6 +23,11 @@ export const scenes: Scene[] = [
   { name: 'forums-thread', path: THREAD_PATH },
   { name: 'forums-thread-arabic', path: '/threads/tasbeha', login: 'member' },
   { name: 'forums-thread-paged', path: '/threads/psalms' },
+  {
+    name: 'forums-thread-latest',
+    path: '/threads/psalms',
+    prepare: ({ pressControl, t }) => pressControl(t('forums.goToLatest')),
+  },
   { name: 'forums-thread-long-title', path: '/threads/long-title' },
   { name: 'forums-thread-unavailable', path: '/threads/advertisement' },
   { name: 'forums-thread-loading', path: THREAD_PATH, network: 'stalled' },
@@ -37,7 +42,7 @@ export const scenes: Scene[] = [
     path: THREAD_PATH,
     login: 'member',
     async prepare(controls) {
-      await typeReply(controls, 30);
+      await typeReply(controls, 45);
       await controls.pressControl(controls.t('common.send'));
     },
   },

@@ -34,7 +34,7 @@ export const FORUMS: ContentInput<'forums'>[] = [
     sortOrder: 2,
   },
   {
-    id: 'family-life',
+    id: 'family',
     title: 'Family and service',
     titleAr: 'الأسرة والخدمة',
     descriptionEn: 'Sunday school, fasting meals and life abroad.',
@@ -106,7 +106,7 @@ export const THREADS: SeedThread[] = [
   },
   {
     id: 'fasting-meals',
-    forumId: 'family-life',
+    forumId: 'family',
     title: 'أفكار لوجبات صيامي يأخذها الأطفال إلى المدرسة',
     posts: [
       { author: demiana, text: 'ملّ أولادي من الفول. ماذا تضعون لهم في أيام الصوم؟' },
@@ -135,7 +135,7 @@ export const THREADS: SeedThread[] = [
   },
   {
     id: 'advertisement',
-    forumId: 'family-life',
+    forumId: 'family',
     title: 'Flats for sale near the cathedral',
     hidden: true,
     posts: [{ author: advertiser, text: 'Message me for prices. No deposit needed.' }],
