@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { IntroCard } from '@/components/account/IntroCard';
 import { SignInForm } from '@/components/account/SignInForm';
-import { SignInIntro } from '@/components/account/SignInIntro';
 import { SignUpForm } from '@/components/account/SignUpForm';
 import { useReturnAfterSignIn } from '@/components/account/useReturnAfterSignIn';
 import { ScreenScrollView, StackScreen } from '@/components/navigation';
@@ -19,7 +19,7 @@ export default function SignInScreen() {
     <StackScreen title={t(`account.${mode}.title`)} hasMiniPlayer={false}>
       <ScreenScrollView>
         <OfflineBanner />
-        <SignInIntro message={t(`account.${mode}.message`)} />
+        <IntroCard message={t(`account.${mode}.message`)} />
         <SegmentedControl
           options={MODES.map((value) => ({ value, label: t(`account.${value}.tab`) }))}
           value={mode}

@@ -1,7 +1,10 @@
 import { useEffect } from 'react';
 
+import { DiscussionDraftsHost } from '@/components/forums/DiscussionDraftsHost';
+import { PushBanner } from '@/components/push/PushBanner';
 import { useSession, useSessionMonitor } from '@/contexts/SessionContext';
 import { useProfileSync } from '@/hooks/account/useProfileSync';
+import { usePushRegistration } from '@/hooks/push/usePushRegistration';
 
 import { ProfileCompletionSheet } from './ProfileCompletionSheet';
 import { SignInPrompt } from './SignInPrompt';
@@ -15,9 +18,12 @@ export function AccountHost() {
   // one have added their sign-out tasks by then.
   useEffect(() => monitor.startMonitoring(), [monitor]);
   useProfileSync();
+  usePushRegistration();
 
   return (
     <>
+      <DiscussionDraftsHost />
+      <PushBanner />
       <SignInPrompt />
       {needsProfile && <ProfileCompletionSheet />}
     </>

@@ -11,7 +11,7 @@ interface EmailFormProps {
   message: string;
   submitLabel: string;
   initialEmail?: string;
-  mutation: { isPending: boolean; error: Error | null };
+  mutation?: { isPending: boolean; error: Error | null };
   onSubmit(email: string): void;
 }
 
@@ -30,8 +30,8 @@ export function EmailForm({
     <FormProvider {...form}>
       <Text color="textMuted">{message}</Text>
       <EmailField returnKeyType="go" onSubmitEditing={() => submitForm()} />
-      <AccountError error={mutation.error} />
-      <Button label={submitLabel} isBusy={mutation.isPending} onPress={submitForm} />
+      <AccountError error={mutation?.error} />
+      <Button label={submitLabel} isBusy={mutation?.isPending} onPress={submitForm} />
     </FormProvider>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ScreenScrollView } from '@/components/navigation';
@@ -7,16 +7,7 @@ import { useSession } from '@/contexts/SessionContext';
 import { useLocale } from '@/hooks/useLocale';
 import type { MemberSession } from '@/lib/account/session';
 
-import { SignInButtons } from './SignInButtons';
-import { WelcomeCard } from './WelcomeCard';
-
-interface MemberContentProps {
-  /** One sentence that tells a guest what signing in gives them here. */
-  message: string;
-  /** Shown to guests below the sign-in card. */
-  guestContent?: ReactNode;
-  children(member: MemberSession): ReactNode;
-}
+import { SignInCard } from './SignInCard';
 
 /** The body of a screen while the session loads. */
 export function SessionSkeleton() {
@@ -30,19 +21,28 @@ export function SessionSkeleton() {
   );
 }
 
-/** The body of a screen for members. Guests get the sign-in prompt in its place. */
-export function MemberContent({ message, guestContent, children }: MemberContentProps) {
+/** The body of a members' screen for everyone else. `children` follow the sign-in card. */
+export function GuestContent({ message, children }: PropsWithChildren<{ message: string }>) {
   const { t } = useLocale();
-  const session = useSession();
+  const { status } = useSession();
 
-  if (session.status === 'member') return children(session);
-  if (session.status === 'loading') return <SessionSkeleton />;
+  if (status === 'loading') return <SessionSkeleton />;
   return (
     <ScreenScrollView>
-      <WelcomeCard title={t('account.prompt.title')} message={message}>
-        <SignInButtons />
-      </WelcomeCard>
-      {guestContent}
+      <SignInCard title={t('account.prompt.title')} message={message} />
+      {children}
     </ScreenScrollView>
   );
+}
+
+interface MemberContentProps {
+  /** One sentence that tells a guest what signing in gives them here. */
+  message: string;
+  children(member: MemberSession): ReactNode;
+}
+
+/** The body of a screen for members. Guests get the sign-in card instead. */
+export function MemberContent({ message, children }: MemberContentProps) {
+  const session = useSession();
+  return session.status === 'member' ? children(session) : <GuestContent message={message} />;
 }

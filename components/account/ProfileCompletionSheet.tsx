@@ -13,8 +13,7 @@ import { getDeviceCountry } from '@/lib/account/deviceCountry';
 import { PENDING_SIGN_UP_STORE } from '@/lib/account/session';
 
 import { AccountError } from './AccountError';
-import { CountryField } from './CountryField';
-import { DisplayNameField, TermsField } from './ProfileFields';
+import { CountryField, DisplayNameField, TermsField } from './ProfileFields';
 
 /** Asks a signed-in account for its missing profile. Dismissing the sheet signs the account out. */
 export function ProfileCompletionSheet() {

@@ -6,7 +6,9 @@ import { FormError, FormTextField, Icon, Text, Touchable } from '@/components/ui
 import { spacing } from '@/constants/layout';
 import type { ProfileFormValues } from '@/domain/account/forms';
 import { useLocale } from '@/hooks/useLocale';
+import { getDeviceCountry } from '@/lib/account/deviceCountry';
 
+import { CountryPicker } from './CountryPicker';
 import type { FieldProps } from './CredentialFields';
 
 const CHECKBOX_SIZE = 26;
@@ -26,6 +28,17 @@ export function DisplayNameField(props: FieldProps) {
       {...props}
     />
   );
+}
+
+/** The `country` field of the surrounding `FormProvider`, shown when the device has no region. */
+export function CountryField() {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController<ProfileFormValues, 'country'>({ name: 'country' });
+
+  if (getDeviceCountry()) return null;
+  return <CountryPicker value={value} onChange={onChange} error={fieldState.error?.message} />;
 }
 
 /** The `hasAcceptedTerms` field of the surrounding `FormProvider`. */

@@ -8,9 +8,8 @@ import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { getDeviceCountry } from '@/lib/account/deviceCountry';
 
 import { AccountError } from './AccountError';
-import { CountryField } from './CountryField';
 import { EmailField, PasswordField } from './CredentialFields';
-import { DisplayNameField, TermsField } from './ProfileFields';
+import { CountryField, DisplayNameField, TermsField } from './ProfileFields';
 
 export function SignUpForm() {
   const { t } = useLocale();

@@ -1,3 +1,5 @@
+import { subDays } from 'date-fns/subDays';
+
 import type { User } from '@/domain/account/user';
 import type { AdminClients } from '@/functions/src/serverContext';
 
@@ -7,6 +9,7 @@ export interface Login extends Partial<User> {
   id: string;
   email: string;
   displayName: string;
+  isEmailVerified?: boolean;
 }
 
 export const TEST_LOGINS = {
@@ -18,15 +21,33 @@ export const TEST_LOGINS = {
     displayName: 'Verena',
     role: 'editor',
   },
+  otherEditor: {
+    id: 'seed-other-editor',
+    email: 'other-editor@naqous.example',
+    displayName: 'كيرلس عادل',
+    role: 'editor',
+  },
+  bannedMember: {
+    id: 'seed-banned-member',
+    email: 'banned@naqous.example',
+    displayName: 'Holy Family Tours and Travel Best Offers',
+    bannedAt: subDays(new Date(), 3),
+    isEmailVerified: false,
+  },
 } satisfies Record<string, Login>;
 
-/** Creates a verified account with its profile, as sign-up and the editor grant would. */
+/** Creates an account with its profile, as sign-up and the editor grant would. */
 export async function createAccount(
   { auth, firestore }: AdminClients,
-  { email, ...profile }: Login,
+  { email, isEmailVerified = true, ...profile }: Login,
 ): Promise<void> {
   const { id, displayName, role = 'member' } = profile;
-  await auth.createUser({ uid: id, email, password: TEST_PASSWORD, emailVerified: true });
+  await auth.createUser({
+    uid: id,
+    email,
+    password: TEST_PASSWORD,
+    emailVerified: isEmailVerified,
+  });
   if (role === 'editor') await auth.setCustomUserClaims(id, { editor: true });
 
   const user: User = {
@@ -42,5 +63,8 @@ export async function createAccount(
 }
 
 export async function seedAccounts(clients: AdminClients): Promise<void> {
-  for (const login of Object.values(TEST_LOGINS)) await createAccount(clients, login);
+  const createdAt = subDays(new Date(), 120);
+  for (const login of Object.values(TEST_LOGINS)) {
+    await createAccount(clients, { ...login, createdAt });
+  }
 }

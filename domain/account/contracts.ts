@@ -1,48 +1,47 @@
 import * as z from 'zod';
 
-import type { CallableContract } from '../callable';
 import { idSchema, languageSchema } from '../fields';
 import { emailSchema, profileFormSchema, renameFormSchema } from './forms';
 
 export const newProfileSchema = profileFormSchema.extend({ lang: languageSchema });
 export type NewProfile = z.infer<typeof newProfileSchema>;
 
-export const CREATE_PROFILE = {
+export const createProfileContract = {
   name: 'createProfile',
   input: newProfileSchema,
   output: z.void(),
-} satisfies CallableContract;
+};
 
-export const RENAME_PROFILE = {
+export const renameProfileContract = {
   name: 'renameProfile',
   input: renameFormSchema,
   output: z.void(),
-} satisfies CallableContract;
+};
 
-export const REQUEST_ACCOUNT_DELETION = {
+export const requestAccountDeletionContract = {
   name: 'requestAccountDeletion',
   input: z.object({}),
   output: z.void(),
-} satisfies CallableContract;
+};
 
 /** An editor carries out a deletion request that came by e-mail. */
-export const REQUEST_MEMBER_DELETION = {
+export const requestMemberDeletionContract = {
   name: 'requestMemberDeletion',
   input: z.object({ email: emailSchema }),
   output: z.void(),
-} satisfies CallableContract;
+};
 
-export const GRANT_EDITOR = {
+export const grantEditorContract = {
   name: 'grantEditor',
   input: z.object({ email: emailSchema }),
   output: z.object({ displayName: z.string() }),
-} satisfies CallableContract;
+};
 
-export const REVOKE_EDITOR = {
+export const revokeEditorContract = {
   name: 'revokeEditor',
   input: z.object({ userId: idSchema }),
   output: z.void(),
-} satisfies CallableContract;
+};
 
 /** The values of `details.reason` in the errors of these callables. */
 export const refusalReasonSchema = z.enum([

@@ -2,7 +2,14 @@ import * as z from 'zod';
 
 import { createTextSchema, dateTimeSchema, idSchema, languageSchema } from '../fields';
 
-export const displayNameSchema = createTextSchema(40, 2);
+// Zero-width characters would allow a blank name, and direction overrides reorder the text beside it.
+const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069]/g;
+
+export const displayNameSchema = z
+  .string()
+  .overwrite((name) => name.replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' '))
+  .pipe(createTextSchema(40, 2));
+
 export const countrySchema = z.string().regex(/^[A-Z]{2}$/);
 
 export const userSchema = z.object({

@@ -7,7 +7,7 @@ import {
   type User as AuthUser,
 } from 'firebase/auth';
 
-import { CREATE_PROFILE, type NewProfile } from '@/domain/account/contracts';
+import { createProfileContract, type NewProfile } from '@/domain/account/contracts';
 import type { Credentials } from '@/domain/account/forms';
 import type { Language } from '@/domain/fields';
 
@@ -49,7 +49,7 @@ export async function createAuthAccount(auth: Auth, credentials: Credentials): P
 }
 
 export async function createProfile(clients: FirebaseClients, profile: NewProfile): Promise<void> {
-  await callFunction(clients.functions, CREATE_PROFILE, profile);
+  await callFunction(clients.functions, createProfileContract, profile);
   // The account works unverified, and the account screen can send the mail again.
   await sendVerificationMail(clients.auth, profile.lang).catch(() => {});
 }

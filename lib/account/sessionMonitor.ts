@@ -6,7 +6,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { userSchema, type User } from '@/domain/account/user';
 import { parseDocument } from '@/domain/documents';
 
+import { showToast } from '../feedback';
 import { awaitServerResponse } from '../firebase/connection';
+import { i18n } from '../i18n';
 import { ACCOUNT_SCOPE } from '../queries';
 import type { FirebaseClients } from '../services';
 import type { DeviceStorage, StoreDefinition } from '../storage/deviceStorage';
@@ -74,7 +76,10 @@ export class SessionMonitor {
     if (!user) this.setSession(GUEST_SESSION);
     else if (user.uid !== previousUserId) this.startLoading();
 
-    if (previousUserId && previousUserId !== user?.uid) void this.eraseAccount(previousUserId);
+    if (previousUserId && previousUserId !== user?.uid) {
+      showToast(i18n.t('account.signOut.done'));
+      void this.eraseAccount(previousUserId);
+    }
     if (user) this.listenToProfile(user);
   }
 

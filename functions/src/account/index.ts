@@ -1,11 +1,47 @@
-import { CREATE_PROFILE } from '@/domain/account/contracts';
+import { onSchedule } from 'firebase-functions/scheduler';
 
-import { authorizeAccount, defineCallable } from '../callables';
+import {
+  createProfileContract,
+  grantEditorContract,
+  renameProfileContract,
+  requestAccountDeletionContract,
+  requestMemberDeletionContract,
+  revokeEditorContract,
+} from '@/domain/account/contracts';
+
+import {
+  authorizeAccount,
+  authorizeEditor,
+  authorizeMember,
+  authorizeProfile,
+  defineCallable,
+} from '../callables';
 import type { GetContext } from '../serverContext';
-import { createProfile } from './profiles';
+import { grantEditor, revokeEditor } from './editors';
+import { createProfile, renameProfile } from './profiles';
+import { purgeAccounts } from './purgeAccounts';
+import { requestDeletion, requestDeletionByEmail } from './requestDeletion';
 
 export function createAccountFunctions(getContext: GetContext) {
   return {
-    ...defineCallable(getContext, CREATE_PROFILE, authorizeAccount, createProfile),
+    ...defineCallable(getContext, createProfileContract, authorizeAccount, createProfile),
+    ...defineCallable(getContext, renameProfileContract, authorizeMember, renameProfile),
+    ...defineCallable(getContext, grantEditorContract, authorizeEditor, grantEditor),
+    ...defineCallable(getContext, revokeEditorContract, authorizeEditor, revokeEditor),
+    ...defineCallable(
+      getContext,
+      requestAccountDeletionContract,
+      authorizeProfile,
+      (context, _input, user) => requestDeletion(context, user.id),
+    ),
+    ...defineCallable(
+      getContext,
+      requestMemberDeletionContract,
+      authorizeEditor,
+      requestDeletionByEmail,
+    ),
+    purgeAccounts: onSchedule({ schedule: 'every 60 minutes', timeoutSeconds: 540 }, () =>
+      purgeAccounts(getContext()),
+    ),
   };
 }

@@ -3,7 +3,9 @@ import { HttpsError } from 'firebase-functions/https';
 import type { NewProfile } from '@/domain/account/contracts';
 import type { User } from '@/domain/account/user';
 
-import type { AdminClients } from '../serverContext';
+import { syncReporterName } from '../reports/reporterName';
+import type { AdminClients, ServerContext } from '../serverContext';
+import { findAuthAccount } from './authAccounts';
 
 /** Does nothing when the profile exists, so that an interrupted sign-up can be repeated. */
 export async function createProfile(
@@ -12,7 +14,7 @@ export async function createProfile(
   { uid }: { uid: string },
 ): Promise<void> {
   // The ID token of a deleted account stays valid for up to an hour.
-  const [account] = (await auth.getUsers([{ uid }])).users;
+  const account = await findAuthAccount(auth, { uid });
   if (!account || account.disabled) {
     throw new HttpsError('permission-denied', 'The caller has no enabled Auth account');
   }
@@ -32,4 +34,22 @@ export async function createProfile(
     transaction.create(snapshot.ref, user);
     transaction.set(firestore.doc(`publicProfiles/${uid}`), { displayName });
   });
+}
+
+export async function renameProfile(
+  context: ServerContext,
+  { displayName }: { displayName: string },
+  { id: userId }: Pick<User, 'id'>,
+): Promise<void> {
+  const { firestore } = context;
+  await firestore.runTransaction(async (transaction) => {
+    const profile = await transaction.get(firestore.doc(`users/${userId}`));
+    // A concurrent deletion request has removed the public name, which must not come back.
+    if (profile.get('deletionRequestedAt')) {
+      throw new HttpsError('permission-denied', 'The caller has deletionRequestedAt set');
+    }
+    transaction.update(profile.ref, { displayName });
+    transaction.set(firestore.doc(`publicProfiles/${userId}`), { displayName });
+  });
+  await syncReporterName(context, userId);
 }

@@ -1,9 +1,11 @@
 import express, { type ErrorRequestHandler, type Express, type Request } from 'express';
-import { error as logError } from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 
+import { createTemplateRouter } from '../content/templateRouter';
 import { createReportPageRouter } from '../reports/pageRouter';
 import type { GetContext } from '../serverContext';
 import { html } from './html';
+import { createLegalPageRouter } from './legalPageRouter';
 import { PAGE_TEXTS } from './pageTexts';
 import { getPageLanguage, renderPage } from './renderPage';
 
@@ -31,7 +33,7 @@ export function createPageApp(getContext: GetContext): Express {
   const handleError: ErrorRequestHandler = (error, request, response, next) => {
     // Express throws a URIError for a path parameter with invalid percent-encoding.
     if (error instanceof URIError) return next();
-    logError('A public page failed to render', error);
+    logger.error('A public page failed to render', error);
     response.status(500).send(renderErrorPage(request, 'serverError'));
   };
 
@@ -41,7 +43,9 @@ export function createPageApp(getContext: GetContext): Express {
       response.set(RESPONSE_HEADERS);
       next();
     })
+    .use(createLegalPageRouter(getContext))
     .use(createReportPageRouter(getContext))
+    .use(createTemplateRouter())
     .use(handleError)
     .use((request, response) => {
       response.status(404).send(renderErrorPage(request, 'notFound'));

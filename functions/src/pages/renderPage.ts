@@ -2,7 +2,8 @@ import type { Request } from 'express';
 
 import { CROSS_ARM_ANGLES, CROSS_ARM_PATH, CROSS_CENTER_RADIUS } from '@/domain/brand';
 import { LANGUAGES, languageSchema, type Language } from '@/domain/fields';
-import { LEGAL_DOCUMENT_IDS, LEGAL_TITLES } from '@/domain/legal/legalDocument';
+import { LEGAL_DOCUMENT_IDS } from '@/domain/legal/legalDocument';
+import { LEGAL_DOCUMENTS } from '@/domain/legal/legalDocuments';
 import { getLanguageDirection, getOtherLanguage } from '@/domain/localization';
 
 import { html, type Html } from './html';
@@ -17,6 +18,8 @@ interface Page {
   description: string;
   imageUrl?: string;
   type?: 'website' | 'article';
+  /** Further elements of the head, such as `og:video` tags. */
+  head?: Html;
   body: Html;
 }
 
@@ -42,7 +45,8 @@ export function getPageLanguage(request: Request): Language {
   return languageSchema.catch(preferredLanguage).parse(request.query.lang);
 }
 
-function renderHead(url: string, { language, title, description, imageUrl, type }: Page): Html {
+function renderHead(url: string, page: Page): Html {
+  const { language, title, description, imageUrl, type, head } = page;
   const { appName, openGraphLocale } = PAGE_TEXTS[language];
   return html`<head>
     <meta charset="utf-8" />
@@ -60,7 +64,7 @@ function renderHead(url: string, { language, title, description, imageUrl, type 
     <meta name="twitter:card" content="${imageUrl ? 'summary_large_image' : 'summary'}" />
     <link rel="canonical" href="${url}" />
     <link rel="icon" href="data:," />
-    ${PAGE_STYLE}
+    ${PAGE_STYLE} ${head}
   </head>`;
 }
 
@@ -72,7 +76,7 @@ export function renderPage(publicBaseUrl: string, page: Page): string {
   const legalLinks = LEGAL_DOCUMENT_IDS.map(
     (id) =>
       html`<a href="${publicBaseUrl}/legal/${id}?lang=${language}"
-        >${LEGAL_TITLES[id][language]}</a
+        >${LEGAL_DOCUMENTS[id][language].title}</a
       >`,
   );
 

@@ -1,14 +1,214 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { launchApp } from '@/test/support/app';
-import { createMember } from '@/test/support/backend';
-import { submitSignIn } from '@/test/support/fixtures/account';
+import { closeApp, launchApp, pressControl, typeText } from '@/test/support/app';
+import { admin, createMember, readDocument } from '@/test/support/backend';
+import { setDeviceLocale } from '@/test/support/fakes/localization';
+import { readAuthMail, submitSignIn } from '@/test/support/fixtures/account';
+import { goOffline, proxy } from '@/test/support/network';
 
-test('signing in closes the sign-in screen', async () => {
-  const member = await createMember();
-  await launchApp('/account/sign-in');
+// The Auth emulator keeps its list of mail between tests, so each test needs its own address.
+function buildCredentials() {
+  return { email: `${crypto.randomUUID()}@naqous.example`, password: 'long-password' };
+}
 
-  await submitSignIn(member);
+async function readProfile({ email }) {
+  const { uid } = await admin.auth.getUserByEmail(email);
+  return readDocument(`users/${uid}`);
+}
 
-  expect(await screen.findByRole('tab', { name: 'Daily' })).toBeOnTheScreen();
+async function openSignIn() {
+  await launchApp('/account');
+  await pressControl('Sign in');
+}
+
+async function fillSignUp({ email, password }) {
+  const services = await launchApp('/account');
+  await pressControl('Create an account');
+  await typeText('Display name', 'Bishoy');
+  await typeText('E-mail', email);
+  await typeText('Password', password);
+  return services;
+}
+
+async function submitSignUp() {
+  await pressControl(/I accept the terms/, 'checkbox');
+  await pressControl('Create my account');
+}
+
+function findSignOutButton() {
+  return screen.findByRole('button', { name: 'Sign out' });
+}
+
+describe('signing in', () => {
+  test('returns to the account screen with the display name', async () => {
+    await openSignIn();
+
+    await submitSignIn(await createMember());
+
+    expect(await screen.findByText('Mariam')).toBeOnTheScreen();
+  });
+
+  test("shows a wrong password inline in the user's language", async () => {
+    const { email } = await createMember();
+    await launchApp('/account/sign-in', { language: 'ar' });
+
+    await typeText('البريد الإلكتروني', email);
+    await typeText('كلمة المرور', 'wrong-password');
+    await pressControl('تسجيل الدخول');
+
+    expect(
+      await screen.findByText('البريد الإلكتروني أو كلمة المرور غير صحيحة.'),
+    ).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['the phone is offline', goOffline],
+    ['Auth is unreachable', () => proxy.setMode('cut')],
+  ])('says "No connection" when %s', async (_description, breakConnection) => {
+    await openSignIn();
+    breakConnection();
+
+    await submitSignIn(await createMember());
+
+    expect(await screen.findByText('No connection')).toBeOnTheScreen();
+  });
+
+  test('asks an account without a profile to finish its sign-up', async () => {
+    const credentials = buildCredentials();
+    await admin.auth.createUser(credentials);
+    await openSignIn();
+    await submitSignIn(credentials);
+
+    await typeText('Display name', 'Bishoy');
+    await pressControl(/I accept the terms/, 'checkbox');
+    await pressControl('Finish');
+
+    expect(await screen.findByText('Bishoy')).toBeOnTheScreen();
+  });
+});
+
+describe('resetting a password', () => {
+  async function requestReset(email) {
+    await openSignIn();
+    await typeText('E-mail', email);
+    await pressControl('Forgot your password?');
+    await pressControl('Send the link');
+  }
+
+  test('mails a link to the address in the form', async () => {
+    const { email } = await createMember();
+
+    await requestReset(email);
+
+    await screen.findByText('Check your e-mail');
+    expect(await readAuthMail()).toContainEqual(
+      expect.objectContaining({ email, requestType: 'PASSWORD_RESET' }),
+    );
+  });
+
+  test('does not reveal that an address has no account', async () => {
+    await requestReset('nobody@naqous.example');
+
+    expect(await screen.findByText('Check your e-mail')).toBeOnTheScreen();
+  });
+});
+
+describe('signing up', () => {
+  test("creates a profile with the device's language and region", async () => {
+    const credentials = buildCredentials();
+    setDeviceLocale({ regionCode: 'CA' });
+    await fillSignUp(credentials);
+
+    await submitSignUp();
+
+    await findSignOutButton();
+    expect(await readProfile(credentials)).toMatchObject({
+      displayName: 'Bishoy',
+      lang: 'en',
+      country: 'CA',
+    });
+  });
+
+  test('sends one verification mail', async () => {
+    const credentials = buildCredentials();
+    await fillSignUp(credentials);
+
+    await submitSignUp();
+
+    await screen.findByText('Confirm your e-mail');
+    await waitFor(async () => {
+      const mail = (await readAuthMail()).filter(({ email }) => email === credentials.email);
+      expect(mail).toMatchObject([{ requestType: 'VERIFY_EMAIL' }]);
+    });
+  });
+
+  test('requires accepting the terms', async () => {
+    await fillSignUp(buildCredentials());
+
+    await pressControl('Create my account');
+
+    expect(await screen.findByText('Accept the terms to continue.')).toBeOnTheScreen();
+  });
+
+  test('keeps the form while the terms are read', async () => {
+    await fillSignUp(buildCredentials());
+
+    await pressControl('Read the terms', 'link');
+    await screen.findByText('What is not allowed');
+    await pressControl('Back');
+
+    expect(await screen.findByDisplayValue('Bishoy')).toBeOnTheScreen();
+  });
+
+  test('asks for the country when the device has no region', async () => {
+    const credentials = buildCredentials();
+    setDeviceLocale({ regionCode: null });
+    await fillSignUp(credentials);
+
+    await pressControl('Country');
+    await typeText('Search all countries', 'nether');
+    await pressControl('Netherlands');
+    await submitSignUp();
+
+    await findSignOutButton();
+    expect(await readProfile(credentials)).toMatchObject({ country: 'NL' });
+  });
+
+  test("refuses another member's address", async () => {
+    const { email } = await createMember();
+    await fillSignUp({ email, password: 'another-password' });
+
+    await submitSignUp();
+
+    expect(await screen.findByText(/This e-mail already has an account/)).toBeOnTheScreen();
+  });
+
+  test('succeeds when it is submitted again after a lost response', async () => {
+    const credentials = buildCredentials();
+    await fillSignUp(credentials);
+    proxy.setMode('responsesDropped');
+    await submitSignUp();
+    await waitFor(() => admin.auth.getUserByEmail(credentials.email));
+    proxy.setMode('open');
+    await screen.findByText('No connection');
+
+    await pressControl('Create my account');
+
+    expect(await findSignOutButton()).toBeOnTheScreen();
+  });
+
+  test('completes on the next launch when the app closed before the profile existed', async () => {
+    const credentials = buildCredentials();
+    const { auth } = await fillSignUp(credentials);
+    auth.beforeAuthStateChanged(() => proxy.setMode('stalled'));
+    await submitSignUp();
+    await waitFor(() => expect(auth.currentUser).not.toBeNull());
+    await closeApp();
+    expect(await readProfile(credentials)).toBeUndefined();
+
+    proxy.setMode('open');
+    await launchApp('/account');
+
+    expect(await screen.findByText('Bishoy')).toBeOnTheScreen();
+  });
 });

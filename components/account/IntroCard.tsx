@@ -5,7 +5,7 @@ import { Text } from '@/components/ui';
 import { radius, spacing } from '@/constants/layout';
 
 /** Kept low, so that the form below it stays above the keyboard on a small phone. */
-export function SignInIntro({ message }: { message: string }) {
+export function IntroCard({ message }: { message: string }) {
   return (
     <PatternedGradient gradient="annual" style={styles.card}>
       <CopticCross size={52} />

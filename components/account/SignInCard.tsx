@@ -1,16 +1,12 @@
-import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CopticCross, PatternedGradient } from '@/components/brand';
 import { Text } from '@/components/ui';
 import { radius, spacing } from '@/constants/layout';
 
-interface WelcomeCardProps {
-  title: string;
-  message: string;
-}
+import { SignInButtons } from './SignInButtons';
 
-export function WelcomeCard({ title, message, children }: PropsWithChildren<WelcomeCardProps>) {
+export function SignInCard({ title, message }: { title: string; message: string }) {
   return (
     <PatternedGradient gradient="annual" style={styles.card}>
       <CopticCross size={64} />
@@ -20,7 +16,7 @@ export function WelcomeCard({ title, message, children }: PropsWithChildren<Welc
       <Text variant="secondary" color="textMuted" align="center">
         {message}
       </Text>
-      {children}
+      <SignInButtons />
     </PatternedGradient>
   );
 }

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+
+import {
+  Button,
+  IconButton,
+  ListGroup,
+  ListItem,
+  QueryContent,
+  Section,
+  Sheet,
+  SkeletonRows,
+} from '@/components/ui';
+import { useSession } from '@/contexts/SessionContext';
+import type { User } from '@/domain/account/user';
+import { useEditors, useGrantEditor, useRevokeEditor } from '@/hooks/account/useTeam';
+import { useLocale } from '@/hooks/useLocale';
+import { requestConfirmation } from '@/lib/feedback';
+
+import { Avatar } from '../Avatar';
+import { EmailForm } from '../EmailForm';
+
+function EditorRow({ editor, isLastEditor }: { editor: User; isLastEditor: boolean }) {
+  const { t, formatDate, joinDetails } = useLocale();
+  const isOwnAccount = useSession().userId === editor.id;
+  const revocation = useRevokeEditor(editor);
+  const name = editor.displayName;
+
+  async function confirmRevocation() {
+    const isConfirmed = await requestConfirmation({
+      title: t('account.team.revoke.title', { name }),
+      message: t(isOwnAccount ? 'account.team.revoke.ownMessage' : 'account.team.revoke.message'),
+      confirmLabel: t('account.team.revoke.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) revocation.mutate();
+  }
+
+  return (
+    <ListItem
+      leading={<Avatar id={editor.id} name={name} />}
+      title={name}
+      subtitle={joinDetails(
+        isOwnAccount && t('account.team.you'),
+        t('account.hub.memberSince', { date: formatDate(editor.createdAt) }),
+      )}
+      action={
+        !isLastEditor && (
+          <IconButton
+            icon="remove-circle-outline"
+            color="danger"
+            label={t('account.team.revoke.action', { name })}
+            isBusy={revocation.isPending}
+            disabled={revocation.isPending}
+            onPress={confirmRevocation}
+          />
+        )
+      }
+    />
+  );
+}
+
+function GrantEditorSheet({ onClose }: { onClose(): void }) {
+  const { t } = useLocale();
+  const grant = useGrantEditor();
+  return (
+    <Sheet isOpen title={t('account.team.grant.title')} onClose={onClose}>
+      <EmailForm
+        message={t('account.team.grant.message')}
+        submitLabel={t('account.team.grant.submit')}
+        mutation={grant}
+        onSubmit={(email) => grant.mutate(email, { onSuccess: onClose })}
+      />
+    </Sheet>
+  );
+}
+
+export function EditorSection() {
+  const { t } = useLocale();
+  const [isGrantOpen, setIsGrantOpen] = useState(false);
+  const editorsQuery = useEditors();
+
+  return (
+    <Section title={t('account.team.editors')}>
+      <QueryContent query={editorsQuery} skeleton={<SkeletonRows rowCount={2} />}>
+        {(editors) => (
+          <ListGroup>
+            {editors.map((editor) => (
+              <EditorRow key={editor.id} editor={editor} isLastEditor={editors.length === 1} />
+            ))}
+          </ListGroup>
+        )}
+      </QueryContent>
+      <Button
+        icon="person-add-outline"
+        label={t('account.team.grant.title')}
+        onPress={() => setIsGrantOpen(true)}
+      />
+      {isGrantOpen && <GrantEditorSheet onClose={() => setIsGrantOpen(false)} />}
+    </Section>
+  );
+}
