@@ -1,0 +1,41 @@
+import { useQuery } from '@tanstack/react-query';
+import { collection, limit, query, where, type Firestore } from 'firebase/firestore';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { reportSchema } from '@/domain/reports/schemas';
+import { fetchCount } from '@/lib/firebase/reads';
+import { PRIVATE_REPORTS_KEY } from '@/lib/reports/queryKeys';
+
+import { usePagedQuery } from '../usePagedQuery';
+
+// A count of up to 1,000 documents costs one read.
+const MAX_QUEUE_COUNT = 1000;
+
+function buildQueueQuery(firestore: Firestore) {
+  return query(
+    collection(firestore, 'reports'),
+    where('status', '==', 'submitted'),
+    where('withdrawnAt', '==', null),
+  );
+}
+
+/** The reports that await an editor, oldest first. */
+export function useReportQueue() {
+  return usePagedQuery({
+    queryKey: [...PRIVATE_REPORTS_KEY, 'queue'],
+    buildQuery: buildQueueQuery,
+    itemSchema: reportSchema,
+    order: { field: 'createdAt', direction: 'asc' },
+    isSaved: false,
+    staleTime: 0,
+  });
+}
+
+export function useReportQueueCount() {
+  const { firestore } = useServices();
+  return useQuery({
+    queryKey: [...PRIVATE_REPORTS_KEY, 'queueCount'],
+    queryFn: () => fetchCount(query(buildQueueQuery(firestore), limit(MAX_QUEUE_COUNT))),
+    staleTime: 0,
+  });
+}
