@@ -29,7 +29,7 @@ export function HeadlineRow({ headline, isFeatured, detail = 'section' }: Headli
       {isFeatured && <Artwork id={id} imageUrl={imageUrl} style={styles.featuredPicture} />}
       <View style={styles.row}>
         <View style={styles.texts}>
-          <Text variant="bodyStrong" numberOfLines={3}>
+          <Text variant="bodyStrong" align="content" numberOfLines={3}>
             {headline.title}
           </Text>
           <Text variant="caption" color="textMuted">

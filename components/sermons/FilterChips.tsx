@@ -1,7 +1,8 @@
-import { useState, type PropsWithChildren } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow } from '@/components/ui';
+import { Chip } from '@/components/ui';
+import { spacing } from '@/constants/layout';
 import { getLocalizedName } from '@/domain/localization';
 import { SERMON_FACETS, type FilterEntry, type SermonFacet } from '@/domain/sermons/schemas';
 import { useLocale } from '@/hooks/useLocale';
@@ -15,8 +16,8 @@ interface FilterChipsProps {
   onChange(filters: SermonFilters): void;
 }
 
-/** A chip and a sheet for each facet. `children` go at the end of the row. */
-export function FilterChips({ filters, onChange, children }: PropsWithChildren<FilterChipsProps>) {
+/** A chip and a sheet for each facet. The chips wrap, so that no active filter is out of view. */
+export function FilterChips({ filters, onChange }: FilterChipsProps) {
   const { t, language } = useLocale();
   const [openFacet, setOpenFacet] = useState<SermonFacet>();
 
@@ -42,10 +43,7 @@ export function FilterChips({ filters, onChange, children }: PropsWithChildren<F
 
   return (
     <>
-      <ChipRow>
-        {SERMON_FACETS.map(renderChip)}
-        <View style={styles.end}>{children}</View>
-      </ChipRow>
+      <View style={styles.chips}>{SERMON_FACETS.map(renderChip)}</View>
       {openFacet && (
         <FilterSheet
           facet={openFacet}
@@ -60,5 +58,5 @@ export function FilterChips({ filters, onChange, children }: PropsWithChildren<F
 }
 
 const styles = StyleSheet.create({
-  end: { flexGrow: 1, alignItems: 'flex-end' },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ScreenScrollView } from '@/components/navigation';
-import { EmptyState, OfflineBanner, QueryContent } from '@/components/ui';
+import { EmptyState, OfflineBanner, QueryContent, Skeleton, SkeletonRows } from '@/components/ui';
+import { radius, spacing } from '@/constants/layout';
 import { useLocale } from '@/hooks/useLocale';
 
 interface MissingSeriesProps {
@@ -19,12 +21,23 @@ export function MissingSeries({ query, title, message }: MissingSeriesProps) {
     label: t('sermons.showAll'),
     onPress: () => router.dismissTo('/listen?segment=sermons'),
   };
+  const skeleton = (
+    <View style={styles.skeleton}>
+      <Skeleton height={144} borderRadius={radius.lg} />
+      <SkeletonRows />
+    </View>
+  );
+
   return (
     <ScreenScrollView>
       <OfflineBanner query={query} />
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={skeleton}>
         {() => <EmptyState icon="book-outline" title={title} message={message} action={action} />}
       </QueryContent>
     </ScreenScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.md },
+});

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { PatternedGradient, pickGradient } from '@/components/brand';
-import { ListItem } from '@/components/ui';
+import { Icon, ListItem } from '@/components/ui';
 import { radius } from '@/constants/layout';
 import { getLocalizedName } from '@/domain/localization';
 import type { FilterEntry } from '@/domain/sermons/schemas';
@@ -18,14 +18,14 @@ export function SeriesLink({ series }: { series?: FilterEntry }) {
     >
       {series ? (
         <ListItem
-          icon="list-outline"
+          leading={<Icon name="list-outline" size={28} color="accent" />}
           title={getLocalizedName(series, language)}
           subtitle={t('sermons.series.listenInOrder')}
           onPress={() => router.push(`/series/${series.value}`)}
         />
       ) : (
         <ListItem
-          icon="book-outline"
+          leading={<Icon name="book-outline" size={28} color="accent" />}
           title={t('sermons.bibleTeaching.title')}
           subtitle={t('sermons.bibleTeaching.subtitle')}
           onPress={() => router.push('/series')}

@@ -1,7 +1,9 @@
 import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { PagedList } from '@/components/navigation';
 import { EmptyState, SearchField } from '@/components/ui';
+import { spacing } from '@/constants/layout';
 import { parseSearchQuery } from '@/domain/search/searchTokens';
 import { useSermonSearch } from '@/hooks/sermons/useSermonLists';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -26,7 +28,8 @@ export function SermonBrowser() {
   });
 
   const isSearching = queryTokens.length > 0 || Object.values(filters).some(Boolean);
-  const hasSeriesLink = sermons?.length !== 0 && (!isSearching || filters.seriesId !== undefined);
+  const isEmpty = sermons?.length === 0;
+  const hasSeriesLink = !isSearching || filters.seriesId !== undefined;
 
   function clearSearch() {
     setSearchText('');
@@ -39,17 +42,20 @@ export function SermonBrowser() {
       items={sermons}
       renderItem={(sermon) => <SermonRow sermon={sermon} queryTokens={queryTokens} />}
       header={
-        <>
+        <View style={styles.header}>
           <SearchField
             label={t('sermons.search')}
             value={searchText}
             onChangeText={setSearchText}
           />
-          <FilterChips filters={filters} onChange={setFilters}>
-            <SermonCount count={count} />
-          </FilterChips>
-          {hasSeriesLink && <SeriesLink series={filters.seriesId} />}
-        </>
+          <FilterChips filters={filters} onChange={setFilters} />
+          {!isEmpty && hasSeriesLink && <SeriesLink series={filters.seriesId} />}
+          {!isEmpty && (
+            <View style={styles.count}>
+              <SermonCount count={count} />
+            </View>
+          )}
+        </View>
       }
       empty={
         isSearching ? (
@@ -70,3 +76,8 @@ export function SermonBrowser() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+  count: { marginBottom: -spacing.xs, paddingHorizontal: spacing.xs },
+});

@@ -2,14 +2,18 @@ import { Text } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { MAX_SERMON_COUNT } from '@/lib/sermons/sermonQueries';
 
-export function SermonCount({ count }: { count: number | undefined }) {
+const NO_BREAK_SPACE = '\u00A0';
+
+/** Keeps its height without a count, so that the list does not move when the count arrives. */
+export function SermonCount({ count = 0 }: { count: number | undefined }) {
   const { t } = useLocale();
-  if (!count) return null;
+  const label =
+    count < MAX_SERMON_COUNT
+      ? t('sermons.count', { count })
+      : t('sermons.countAtLeast', { minimum: MAX_SERMON_COUNT });
   return (
-    <Text variant="caption" color="textMuted" aria-live="polite">
-      {count < MAX_SERMON_COUNT
-        ? t('sermons.count', { count })
-        : t('sermons.countAtLeast', { minimum: MAX_SERMON_COUNT })}
+    <Text variant="caption" color="textMuted" aria-live="polite" aria-hidden={count === 0}>
+      {count > 0 ? label : NO_BREAK_SPACE}
     </Text>
   );
 }

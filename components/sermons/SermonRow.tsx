@@ -41,12 +41,19 @@ export const SermonRow = memo(function SermonRow({
     return item.durationSec ? formatDuration(item.durationSec) : undefined;
   }
 
+  // Only the speaker's name is searched, so the rest of the subtitle is never highlighted.
+  const speakerText = joinDetails(item.subtitle[language]);
+  const subtitle = joinDetails(item.subtitle[language], describeProgress());
+
   return (
     <View style={isCurrent && { backgroundColor: colors.accentSurface }}>
       <ListItem
         title={renderHighlightedText(item.title[language], queryTokens)}
         titleLineCount={3}
-        subtitle={joinDetails(item.subtitle[language], describeProgress())}
+        subtitle={[
+          renderHighlightedText(speakerText, queryTokens),
+          subtitle.slice(speakerText.length),
+        ]}
         leading={partNumber ? <PartNumber value={partNumber} /> : <ItemArtwork item={item} />}
         action={<DownloadButton item={item} />}
         aria-selected={isCurrent}

@@ -1,9 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { usePreferences } from '@/contexts/PreferencesContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { filterEntrySchema, sermonEntrySchema, type SermonEntry } from '@/domain/sermons/schemas';
 import { matchesSermonSearch, type SermonSearch } from '@/domain/sermons/search';
+import { useRemainingSec } from '@/hooks/playback/useSavedPosition';
 import { useNetwork } from '@/hooks/useNetwork';
 import { usePagedQuery, type PagedQueryResult } from '@/hooks/usePagedQuery';
 import {
@@ -57,6 +59,15 @@ export function useSeriesSermons(seriesId: string) {
     order: { field: 'seriesSortKey', direction: 'asc' },
     isSaved: true,
   });
+
+  // A listener who has finished the last loaded part continues on a later page.
+  const { data: sermons, hasNextPage, fetchNextPage } = query;
+  const lastSermonId = sermons?.at(-1)?.sermonId ?? '';
+  const needsNextPage = useRemainingSec('sermon', lastSermonId) === 0 && hasNextPage;
+  useEffect(() => {
+    if (needsNextPage) void fetchNextPage();
+  }, [needsNextPage, lastSermonId, fetchNextPage]);
+
   return { query, count: useSermonCount({ seriesId }, query) };
 }
 

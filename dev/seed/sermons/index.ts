@@ -1,4 +1,5 @@
-import { shiftIsoDate, toWallClock } from '@/domain/timeZone';
+import { addDays } from '@/domain/calendar/isoDate';
+import { toWallClock } from '@/domain/timeZone';
 import { writeContent } from '@/functions/src/content/writeContent';
 import { fetchFeed } from '@/functions/src/feeds/importFeeds';
 
@@ -28,7 +29,7 @@ function buildSermons(mediaOrigin: string, group: SermonGroup, groupIndex: numbe
       topic: group.topic,
       audioUrl: `${mediaOrigin}/audio/${durationSec}.mp3`,
       durationSec,
-      publishedAt: shiftIsoDate(today, -7 * (group.titles.length - 1 - index) - groupIndex),
+      publishedAt: addDays(today, -7 * (group.titles.length - 1 - index) - groupIndex),
     };
   });
 }

@@ -4,6 +4,7 @@ import { foldText } from '@/domain/search/foldText';
 import { toInstant } from '@/domain/timeZone';
 
 const MINUTE_MS = 60_000;
+const MAX_DATE_LENGTH = 200;
 
 // English, Egyptian and Levantine month names as `foldText` writes them.
 const MONTH_PATTERNS = [
@@ -81,7 +82,7 @@ function findOffsetMinutes(timeSuffix: string): number | undefined {
  * would use the server's zone for it, and finds a date in text such as "episode 12".
  */
 export function parseFeedDate(text: string, timeZone: string): Date | undefined {
-  const asciiText = toAsciiDigits(text);
+  const asciiText = toAsciiDigits(text.slice(0, MAX_DATE_LENGTH));
   const isoDate = isoDateSchema.safeParse(findIsoDate(asciiText)).data;
   // Publishing systems write year 1 or 1970 for an item that has no date.
   if (!isoDate || isoDate <= '1970-01-01') return undefined;
