@@ -2,7 +2,8 @@ import * as z from 'zod';
 
 import type { ChurchSeason } from '../calendar/churchSeason';
 import { idSchema } from '../fields';
-import { hymnSchema, seasonSchema } from './schemas';
+import { hymnSchema, seasonSchema, type Hymn, type Season } from './schemas';
+import { getIncipit } from './verses';
 
 export const SEASON_INDEX_PATH = 'hymnIndexes/seasons';
 
@@ -26,7 +27,12 @@ export const hymnEntrySchema = hymnSchema
   .extend({ incipit: z.string() });
 export type HymnEntry = z.infer<typeof hymnEntrySchema>;
 
-export interface SeasonSummary extends z.infer<typeof seasonSchema> {
+export function buildHymnEntry(hymn: Hymn): HymnEntry {
+  const { id, seasonId, titleAr, titleEn, inCourse } = hymn;
+  return { id, seasonId, titleAr, titleEn, inCourse, incipit: getIncipit(hymn.textCoptic) };
+}
+
+export interface SeasonSummary extends Season {
   hymnCount: number;
   courseHymnCount: number;
 }
@@ -43,10 +49,10 @@ export function listSeasons(index: SeasonIndex): SeasonSummary[] {
 }
 
 /** The annual hymns are sung in any period that has none of its own. */
-export function findCurrentSeason<Item extends SeasonSummary>(
-  seasons: Item[],
+export function findCurrentSeason(
+  seasons: SeasonSummary[],
   churchSeason: ChurchSeason,
-): Item | undefined {
+): SeasonSummary | undefined {
   return (
     seasons.find((season) => season.churchSeason === churchSeason) ??
     seasons.find((season) => season.churchSeason === 'annual')

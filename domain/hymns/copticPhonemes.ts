@@ -28,7 +28,7 @@ const DEFAULT_SOUNDS: Record<string, Sound[]> = {
 
 // Ⲭ is "k" only in native words, and spelling alone does not tell those from Greek loans.
 const GREEK_KHI =
-  /(?<=ⲁⲣ|ⲯⲩ|ⲗⲩ|[ⲥϯⲓⲛ]ⲉⲩ|^ⲉⲩ|ⲙⲓ|ⲡⲁⲥ|ⲙⲟⲛⲁ|ⲙⲉⲗ|ⲧⲏ|ⲍⲁ|ⲅ)ⲭ|ⲭ(?=ⲉⲣ|ⲓ|ⲣ[ⲓⲏ]|ⲣⲟⲛ|[ⲟⲱⲏ]ⲣ|ⲁⲣ[ⲓⲁ]|ⲙⲁⲗ)/;
+  /(?<=ⲁⲣ|ⲓⲥ|ⲯⲩ|ⲗⲩ|[ⲥϯⲓⲛ]ⲉⲩ|^ⲉⲩ|ⲙⲓ|ⲡⲁⲥ|ⲙⲟⲛⲁ|ⲙⲉⲗ|ⲧⲏ|ⲍⲁ|ⲅ)ⲭ|ⲭ(?=ⲉⲣ|ⲓ|ⲣ[ⲓⲏ]|ⲣⲟⲛ|ⲟⲙⲉⲛ|[ⲟⲱⲏ]ⲣ|ⲁⲣ[ⲓⲁ]|ⲙⲁⲗ)/;
 
 /** The first pattern that matches at a letter replaces that letter's default sounds. */
 const CONTEXT_RULES: [pattern: RegExp, sounds: Sound[]][] = [

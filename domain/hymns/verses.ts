@@ -9,6 +9,9 @@ export interface Verse extends HymnTexts {
   verseNumber?: number;
 }
 
+const INCIPIT_WORD_COUNT = 6;
+const MAX_INCIPIT_LENGTH = 120;
+
 const TEXT_FIELDS = ['textCoptic', 'textEn', 'textAr'] as const;
 const NO_TEXTS: HymnTexts = { textCoptic: '', textAr: '', textEn: '' };
 
@@ -21,35 +24,30 @@ function splitParagraphs(text: string): string[] {
 }
 
 /**
- * Pairs the paragraphs of the three texts. The first text that exists sets the verse count. A text
- * with another count would stand beside the wrong verses, so its paragraphs follow by themselves.
+ * Pairs the paragraphs of texts that have equally many. A text with another count would stand
+ * beside the wrong verses, so it follows them instead.
  */
 export function alignVerses(texts: HymnTexts): Verse[] {
   const columns = TEXT_FIELDS.map((field) => ({
     field,
     paragraphs: splitParagraphs(texts[field]),
   })).filter(({ paragraphs }) => paragraphs.length > 0);
-  const verseCount = columns[0]?.paragraphs.length ?? 0;
-  const alignedColumns = columns.filter(({ paragraphs }) => paragraphs.length === verseCount);
-  const unalignedColumns = columns.filter(({ paragraphs }) => paragraphs.length !== verseCount);
+  const paragraphCounts = [...new Set(columns.map(({ paragraphs }) => paragraphs.length))];
 
-  const alignedVerses = Array.from({ length: verseCount }, (_, index) => {
-    const verse: Verse = { ...NO_TEXTS, id: `verse-${index}`, verseNumber: index + 1 };
-    for (const { field, paragraphs } of alignedColumns) verse[field] = paragraphs[index] ?? '';
-    return verse;
-  });
-  const unalignedVerses = unalignedColumns.flatMap(({ field, paragraphs }) =>
-    paragraphs.map((paragraph, index) => ({
-      ...NO_TEXTS,
-      id: `${field}-${index}`,
-      [field]: paragraph,
-    })),
+  return paragraphCounts.flatMap((paragraphCount, groupIndex) =>
+    Array.from({ length: paragraphCount }, (_, index) => {
+      const verseNumber = groupIndex === 0 ? index + 1 : undefined;
+      const verse: Verse = { ...NO_TEXTS, id: `${groupIndex}-${index}`, verseNumber };
+      for (const { field, paragraphs } of columns) {
+        if (paragraphs.length === paragraphCount) verse[field] = paragraphs[index] ?? '';
+      }
+      return verse;
+    }),
   );
-  return [...alignedVerses, ...unalignedVerses];
 }
 
-/** The first `wordCount` words of the first verse, by which a hymn is known. */
-export function getIncipit(text: string, wordCount: number): string {
+/** The first words of the first verse, by which a hymn is known. */
+export function getIncipit(text: string): string {
   const words = splitParagraphs(text)[0]?.match(/[^\s+:.,;،]+/g) ?? [];
-  return words.slice(0, wordCount).join(' ');
+  return words.slice(0, INCIPIT_WORD_COUNT).join(' ').slice(0, MAX_INCIPIT_LENGTH);
 }

@@ -41,6 +41,14 @@ test('a text with another paragraph count follows the aligned verses', () => {
   ]);
 });
 
+test('two translations that differ from the Coptic still align with each other', () => {
+  expect(listRows({ textCoptic: 'ⲁ ⲃ', textEn: 'a\n\nb', textAr: 'أ\n\nب' })).toEqual([
+    [1, 'ⲁ ⲃ', '', ''],
+    [undefined, '', 'a', 'أ'],
+    [undefined, '', 'b', 'ب'],
+  ]);
+});
+
 test('every paragraph appears once and in order', () => {
   const text = fc.array(fc.stringMatching(/^[a-z]+$/)).map((paragraphs) => paragraphs.join('\n\n'));
   fc.assert(
@@ -54,5 +62,5 @@ test('every paragraph appears once and in order', () => {
 });
 
 test('an incipit has no choir sign or punctuation and ends with the first verse', () => {
-  expect(getIncipit('+ Ⲁ̀ⲙⲏⲛ: ⲁⲗⲗⲏⲗⲟⲩⲓⲁ.\n\nⲆⲟⲝⲁ', 6)).toBe('Ⲁ̀ⲙⲏⲛ ⲁⲗⲗⲏⲗⲟⲩⲓⲁ');
+  expect(getIncipit('+ Ⲁ̀ⲙⲏⲛ: ⲁⲗⲗⲏⲗⲟⲩⲓⲁ.\n\nⲆⲟⲝⲁ')).toBe('Ⲁ̀ⲙⲏⲛ ⲁⲗⲗⲏⲗⲟⲩⲓⲁ');
 });
