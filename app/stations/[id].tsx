@@ -4,6 +4,7 @@ import { StackScreen } from '@/components/navigation';
 import { StationDetail, StationDetailSkeleton } from '@/components/radio/StationDetail';
 import { MissingItemScreen } from '@/components/watch/MissingItemScreen';
 import { getLocalizedName } from '@/domain/localization';
+import { useItemStatus } from '@/hooks/playback/usePlayback';
 import { useStations } from '@/hooks/radio/useStations';
 import { useLocale } from '@/hooks/useLocale';
 
@@ -12,6 +13,7 @@ export default function StationScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useStations();
   const station = query.data?.find((candidate) => candidate.id === id);
+  const isInLivePlayer = useItemStatus({ kind: 'station', id }) !== 'idle';
 
   if (!station) {
     return (
@@ -28,7 +30,7 @@ export default function StationScreen() {
     );
   }
   return (
-    <StackScreen title={getLocalizedName(station, language)}>
+    <StackScreen title={getLocalizedName(station, language)} hasMiniPlayer={!isInLivePlayer}>
       <StationDetail key={station.id} station={station} />
     </StackScreen>
   );

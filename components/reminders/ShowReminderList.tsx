@@ -38,7 +38,6 @@ function ShowReminderItem({ station, slot, startsAt }: ShowReminder) {
 
   return (
     <ListItem
-      icon="radio-outline"
       title={title}
       titleLineCount={2}
       subtitle={joinDetails(weeklyTime, getLocalizedName(station, language))}

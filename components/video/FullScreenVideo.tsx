@@ -2,7 +2,7 @@ import { Stack, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { VideoView } from 'expo-video';
 import { useRef } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { StreamStatusNotice } from '@/components/playback/StreamStatusNotice';
 import { THEMES } from '@/constants/colors';
@@ -31,7 +31,7 @@ export function FullScreenVideo({ title, item }: { title: string; item: VideoIte
   const { t } = useLocale();
   const isFocused = useIsFocused();
   const videoViewRef = useRef<VideoView>(null);
-  const { player, controller, status } = useVideoPlayback(item);
+  const { player, controller, status, handlePictureInPictureStop } = useVideoPlayback(item);
   const controls = useControlsVisibility(status === 'playing');
   useLandscapeOrientation();
 
@@ -52,7 +52,9 @@ export function FullScreenVideo({ title, item }: { title: string; item: VideoIte
           nativeControls={false}
           allowsVideoFrameAnalysis={false}
           allowsPictureInPicture
-          startsPictureInPictureAutomatically={status === 'playing'}
+          // With this option, Android would keep streaming the video while the phone is locked.
+          startsPictureInPictureAutomatically={Platform.OS === 'ios'}
+          onPictureInPictureStop={handlePictureInPictureStop}
           style={styles.video}
         />
         <Pressable

@@ -15,6 +15,8 @@ import { useLocale } from '@/hooks/useLocale';
 import { isInterrupted, type StreamStatus } from '@/lib/playback/streamStatus';
 import type { VideoController } from '@/lib/video/videoController';
 
+import { PictureInPictureButton } from './PictureInPictureButton';
+
 interface VideoControlsProps {
   title: string;
   isLive?: boolean;
@@ -59,15 +61,9 @@ export function VideoControls({
             style={styles.airPlay}
           />
         )}
-        {hasPicture && (
-          <IconButton
-            icon="browsers-outline"
-            label={t('watch.player.pictureInPicture')}
-            onPress={onStartPictureInPicture}
-          />
-        )}
+        {hasPicture && <PictureInPictureButton onPress={onStartPictureInPicture} />}
       </View>
-      <View style={styles.centre}>
+      <View style={styles.center}>
         {hasPicture && (
           <SkipControls onSkip={isLive ? undefined : (offsetSec) => controller.skipBy(offsetSec)}>
             <IconButton
@@ -104,7 +100,7 @@ const styles = StyleSheet.create({
   titles: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flexShrink: 1 },
   airPlay: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
-  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  center: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
   bottomBar: {
     minHeight: HEADER_HEIGHT,
     paddingHorizontal: spacing.xxl,

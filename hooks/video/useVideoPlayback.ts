@@ -6,6 +6,8 @@ import { useStore } from 'zustand';
 import { usePositions, useStreamNetwork } from '@/contexts/PlaybackContext';
 import { VideoController, type VideoItem } from '@/lib/video/videoController';
 
+import { useBackgroundPause } from './useBackgroundPause';
+
 /** Plays a video while the caller is mounted, and pauses it when its screen is covered. */
 export function useVideoPlayback({ uri, isLive, movieId }: VideoItem) {
   const player = useVideoPlayer(null);
@@ -20,6 +22,8 @@ export function useVideoPlayback({ uri, isLive, movieId }: VideoItem) {
   // A layout effect is cleaned up before the effect in which useVideoPlayer releases the player.
   useLayoutEffect(() => () => controller.close(), [controller]);
   useFocusEffect(useCallback(() => () => controller.pause(), [controller]));
+  const { handlePictureInPictureStop } = useBackgroundPause(controller);
+  const status = useStore(controller.session.store);
 
-  return { player, controller, status: useStore(controller.session.store) };
+  return { player, controller, status, handlePictureInPictureStop };
 }

@@ -1,4 +1,5 @@
 import type { VideoPlayer } from 'expo-video';
+import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -66,11 +67,11 @@ export class VideoController {
     player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
     this.subscriptions = [
       player.addListener('timeUpdate', () => this.handleTimeUpdate()),
-      player.addListener('playingChange', () => this.followNativeControls()),
+      player.addListener('playingChange', ({ isPlaying }) => this.handlePlayingChange(isPlaying)),
       player.addListener('playToEnd', () => this.handleEnd()),
       player.addListener('statusChange', ({ status }) => {
         if (status === 'error') session.reportError();
-        else this.followNativeControls();
+        else this.detectNativePause();
       }),
       { remove: session.monitorNetwork() },
     ];
@@ -84,7 +85,7 @@ export class VideoController {
     this.latestLoadId += 1;
     clearTimeout(this.nativePauseTimer);
     for (const subscription of this.subscriptions) subscription.remove();
-    this.storePosition('savePosition');
+    this.writePosition(this.positions.savePosition);
     this.session.close();
     void releaseAudioFocus(this);
   }
@@ -95,7 +96,7 @@ export class VideoController {
   }
 
   pause(): void {
-    this.storePosition('savePosition');
+    this.writePosition(this.positions.savePosition);
     this.session.pause();
   }
 
@@ -154,28 +155,33 @@ export class VideoController {
     if (currentTime === this.positionSec) return;
 
     this.setPosition(currentTime, duration);
-    this.storePosition('trackPosition');
+    this.writePosition(this.positions.trackPosition);
     if (playing) this.session.reportProgress();
   }
 
   private handleEnd(): void {
     // Android also reports an end for a player that has no source yet.
     if (!this.hasSource) return;
-    this.storePosition('markFinished');
+    this.writePosition(this.positions.markFinished);
     this.session.reportEnd();
   }
 
   /** Native controls, picture in picture and phone calls start and stop the player directly. */
-  private followNativeControls(): void {
+  private handlePlayingChange(isPlaying: boolean): void {
+    if (!isPlaying) return this.detectNativePause();
+    if (!this.player.playing || this.status === 'noConnection') return;
+    this.handleTimeUpdate();
+    this.session.resume();
+  }
+
+  private detectNativePause(): void {
+    const pauseIfStopped = () => {
+      if (this.isReady() && !this.player.playing && isRunning(this.status)) this.pause();
+    };
     clearTimeout(this.nativePauseTimer);
-    if (!this.player.playing) {
-      this.nativePauseTimer = setTimeout(() => {
-        if (this.isReady() && !this.player.playing && isRunning(this.status)) this.pause();
-      }, NATIVE_PAUSE_DELAY_MS);
-    } else if (this.status !== 'noConnection') {
-      this.handleTimeUpdate();
-      this.session.resume();
-    }
+    // Timers stop in the background on Android.
+    if (AppState.currentState === 'background') pauseIfStopped();
+    else this.nativePauseTimer = setTimeout(pauseIfStopped, NATIVE_PAUSE_DELAY_MS);
   }
 
   private setPosition(positionSec: number, durationSec?: number): void {
@@ -189,12 +195,12 @@ export class VideoController {
     if (!shallow(timeline, previous)) this.timelineStore.setState(timeline);
   }
 
-  private storePosition(method: 'trackPosition' | 'savePosition' | 'markFinished'): void {
+  private writePosition(write: SavedPositions['savePosition']): void {
     const { movieId } = this.item;
     const timeline = this.timelineStore.getState();
-    const isUnderway = this.status !== 'ended' && this.status !== 'idle';
-    if (movieId && isUnderway && timeline.durationSec > 0) {
-      this.positions[method]({ itemType: 'movie', itemId: movieId, ...timeline });
+    const isInProgress = this.status !== 'ended' && this.status !== 'idle';
+    if (movieId && isInProgress && timeline.durationSec > 0) {
+      write({ itemType: 'movie', itemId: movieId, ...timeline });
     }
   }
 }

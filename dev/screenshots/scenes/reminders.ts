@@ -1,7 +1,5 @@
 import type { Scene, SceneControls } from '../scene';
 
-const TOAST_DURATION_MS = 4000;
-
 function getReminders() {
   return {
     reminders: {
@@ -24,7 +22,7 @@ async function openReminderSettings(controls: SceneControls, permission: Notific
   await setPermission(controls, permission);
   await openRoute('/settings');
   // A browser cannot schedule notifications, and the app reports that in a toast.
-  await page.waitForTimeout(TOAST_DURATION_MS);
+  await page.getByText(t('reminders.scheduleFailed')).waitFor({ state: 'hidden' });
   await page.getByText(t('reminders.show.hint')).evaluate((element) => element.scrollIntoView());
 }
 

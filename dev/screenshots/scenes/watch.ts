@@ -50,6 +50,10 @@ export const scenes: Scene[] = [
     name: 'watch-video-channel',
     path: '/watch',
     prepare: async (controls) => {
+      // Not every Chromium build plays HLS, so the playlist is answered with the same video as MP4.
+      await controls.page.route('**/*.m3u8', (route) =>
+        route.continue({ url: `${controls.server.mediaOrigin}/files/video.mp4` }),
+      );
       await openCathedralChannel(controls);
       await controls.pressControl(controls.t('playback.pause'));
     },

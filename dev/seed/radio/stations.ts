@@ -96,6 +96,7 @@ export const STATIONS: SeedStation[] = [
         ],
       ],
       ['21:30', '00:00', ['A Word Before Sleep', 'كلمة قبل النوم']],
+      ['00:00', '07:00', ['Quiet Songs', 'ترانيم هادئة']],
     ],
     episodeTitles: [
       ['How do I pray when I am busy?', 'كيف أصلّي وسط الانشغال؟'],

@@ -37,7 +37,7 @@ export const MOVIES: SeedMovie[] = [
     descriptionAr: 'باعه إخوته ونُسي في السجن، ثم رفعه الله ليُطعم مصر ويغفر لمن أساؤوا إليه.',
   },
   {
-    id: 'saint-mark',
+    id: 'mark-the-evangelist',
     category: 'newTestament',
     durationMinutes: 110,
     titleEn: 'Saint Mark',
@@ -56,7 +56,7 @@ export const MOVIES: SeedMovie[] = [
     descriptionAr: 'الآبار والأشجار والكنائس التي تشهد على طريق العائلة المقدسة.',
   },
   {
-    id: 'jonah',
+    id: 'prophet-jonah',
     category: 'oldTestament',
     durationMinutes: 52,
     titleEn: 'The Prophet Jonah',
@@ -65,7 +65,7 @@ export const MOVIES: SeedMovie[] = [
     descriptionAr: 'نبي يهرب من دعوته، ومدينة بأكملها تتوب.',
   },
   {
-    id: 'saint-mina',
+    id: 'mar-mina',
     category: 'martyrs',
     durationMinutes: 92,
     titleEn: 'Saint Mina',

@@ -1,8 +1,10 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { launchApp, openRoute, pressControl, restartApp } from '@/test/support/app';
 import { saveContent } from '@/test/support/backend';
 import { setDeviceClock } from '@/test/support/clock';
+import { setAppState } from '@/test/support/fakes/appState';
 import { getAudioState, pressLockScreenPlay } from '@/test/support/fakes/audioPlayer';
 import { getOrientationLock } from '@/test/support/fakes/screenOrientation';
 import {
@@ -26,6 +28,9 @@ async function startVideo(location) {
   await launchApp(location);
   await screen.findByRole('button', { name: 'Pause' });
 }
+
+// With a screen reader the controls never hide, however long a test takes.
+beforeEach(() => void AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true));
 
 describe('TV', () => {
   beforeEach(() =>
@@ -106,6 +111,27 @@ describe('TV', () => {
     await pressControl(/Cathedral Live/);
 
     expect(await screen.findByText('No connection')).toBeOnTheScreen();
+  });
+
+  test('hides its controls while it plays', async () => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(false);
+
+    await launchApp('/channels/cathedral');
+
+    await screen.findByLabelText('Show controls');
+    expect(screen.queryByLabelText('Pause')).not.toBeOnTheScreen();
+  });
+
+  test('does not start in the background when the connection returns', async () => {
+    await startVideo('/channels/cathedral');
+    goOffline();
+    act(() => getVideoPlayer().fail());
+    await screen.findByText('No connection');
+
+    act(() => setAppState('background'));
+    goOnline();
+
+    expect(getVideoState()).toMatchObject({ isPlaying: false, loadCount: 1 });
   });
 
   test('loads nothing on mobile data before the Wi-Fi-only question is answered', async () => {
@@ -230,16 +256,50 @@ describe('a movie watched to 25:00', () => {
     await waitForVideo({ isPlaying: true, positionSec: 1485 });
   });
 
+  test('seeks to where the timeline is released', async () => {
+    fireEvent(screen.getByTestId('timeline-slider'), 'slidingComplete', 4000);
+
+    await waitForVideo({ isPlaying: true, positionSec: 4000 });
+  });
+
+  test('follows Play in the native controls', async () => {
+    await pressControl('Pause');
+
+    act(() => getVideoPlayer().play());
+
+    expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+
   test('shows a pause by the system as paused, not as a failure', async () => {
     act(() => getVideoPlayer().pause());
 
     expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
   });
 
-  test('keeps playing in picture in picture', async () => {
-    await pressControl('Picture in picture');
+  describe('in picture in picture', () => {
+    beforeEach(async () => {
+      await pressControl('Picture in picture');
+      act(() => setAppState('background'));
+    });
 
-    await waitForVideo({ isPlaying: true, isInPictureInPicture: true });
+    test('keeps playing while the app is in the background', () => {
+      expect(getVideoState()).toMatchObject({ isPlaying: true, isInPictureInPicture: true });
+    });
+
+    test('pauses when its window is closed', () => {
+      act(() => getVideoPlayer().stopPictureInPicture());
+
+      expect(getVideoState().isPlaying).toBe(false);
+    });
+
+    test('continues when its window is expanded', () => {
+      act(() => {
+        getVideoPlayer().stopPictureInPicture();
+        setAppState('active');
+      });
+
+      expect(getVideoState().isPlaying).toBe(true);
+    });
   });
 
   test('says so when the phone has no picture in picture', async () => {

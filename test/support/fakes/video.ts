@@ -118,6 +118,11 @@ class FakeVideoPlayer {
     });
   }
 
+  stopPictureInPicture() {
+    this.isInPictureInPicture = false;
+    this.emit('pictureInPictureStop');
+  }
+
   stall() {
     if (this.status === 'readyToPlay') this.setStatus('loading');
   }
@@ -149,7 +154,7 @@ function useVideoPlayer() {
   return player;
 }
 
-function VideoView({ ref, player, onFirstFrameRender, ...props }) {
+function VideoView({ ref, player, onFirstFrameRender, onPictureInPictureStop, ...props }) {
   useImperativeHandle(ref, () => ({
     async startPictureInPicture() {
       const isAllowed = Platform.OS === 'android' || props.allowsPictureInPicture;
@@ -161,9 +166,12 @@ function VideoView({ ref, player, onFirstFrameRender, ...props }) {
   }));
 
   useEffect(() => {
-    const subscription = player.addListener('firstFrame', () => onFirstFrameRender?.());
-    return () => void subscription.remove();
-  }, [player, onFirstFrameRender]);
+    const subscriptions = [
+      player.addListener('firstFrame', () => onFirstFrameRender?.()),
+      player.addListener('pictureInPictureStop', () => onPictureInPictureStop?.()),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, [player, onFirstFrameRender, onPictureInPictureStop]);
 
   return createElement(View, props);
 }
