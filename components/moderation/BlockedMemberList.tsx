@@ -14,6 +14,7 @@ function BlockedMemberRow({ userId }: { userId: string }) {
   return (
     <ListItem
       title={name ?? '…'}
+      titleLineCount={2}
       leading={<Avatar id={userId} name={name} />}
       action={
         <Button

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { fetchFlaggedCount } from '@/lib/moderation/flaggedMessages';
 import { launchApp, openRoute, pressControl, restartApp } from '@/test/support/app';
 import { admin, createEditor, createMember, readDocument } from '@/test/support/backend';
 import {
@@ -9,6 +10,7 @@ import {
   createPost,
   createThread,
 } from '@/test/support/fixtures/forums';
+import { createPublishedReport } from '@/test/support/fixtures/reports';
 import { goOffline } from '@/test/support/network';
 
 const REPLY_TEXT = 'Cheap tours, call now';
@@ -115,9 +117,34 @@ test('a guest who flags a post gets the sign-in prompt', async () => {
   expect(await screen.findByText('Sign in to continue')).toBeOnTheScreen();
 });
 
+describe('a comment on a report', () => {
+  let comment;
+
+  beforeEach(async () => {
+    const { id: reportId } = await createPublishedReport(await createMember());
+    comment = await createComment({ reportId, userId: author.id });
+    await launchApp(`/reports/${reportId}`, { account: await createMember() });
+    await pressControl('Options for what Bishoy wrote');
+  });
+
+  test('disappears with its third flag', async () => {
+    await addFlags(comment, ['first', 'second']);
+
+    await pressControls('Flag for the editors', 'Flag');
+
+    expect(await screen.findByText('No comments yet')).toBeOnTheScreen();
+  });
+
+  test('disappears when its author is blocked', async () => {
+    await pressControls('Block this member', 'Block');
+
+    expect(await screen.findByText('No comments yet')).toBeOnTheScreen();
+  });
+});
+
 describe('an editor', () => {
   async function openQueue() {
-    await launchApp('/editor/flagged', { account: await createEditor() });
+    return launchApp('/editor/flagged', { account: await createEditor() });
   }
 
   test('sees flagged posts and comments, the most flagged first', async () => {
@@ -128,6 +155,15 @@ describe('an editor', () => {
 
     const tags = await screen.findAllByText(/^\d flags?$/);
     expect(tags.map((tag) => tag.props.children)).toEqual(['3 flags', '1 flag']);
+  });
+
+  test('gets one count for flagged posts and comments', async () => {
+    await addFlags(reply, ['first']);
+    await addFlags(await createComment({ reportId: 'bell' }));
+
+    const { firestore } = await openQueue();
+
+    expect(await fetchFlaggedCount(firestore)).toBe(2);
   });
 
   test('restores a hidden post', async () => {
