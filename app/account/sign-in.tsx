@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 
 import { IntroCard } from '@/components/account/IntroCard';
 import { SignInForm } from '@/components/account/SignInForm';
@@ -6,6 +7,7 @@ import { SignUpForm } from '@/components/account/SignUpForm';
 import { useReturnAfterSignIn } from '@/components/account/useReturnAfterSignIn';
 import { ScreenScrollView, StackScreen } from '@/components/navigation';
 import { OfflineBanner, SegmentedControl } from '@/components/ui';
+import { spacing } from '@/constants/layout';
 import { useLocale } from '@/hooks/useLocale';
 
 const MODES = ['signIn', 'signUp'] as const;
@@ -25,8 +27,19 @@ export default function SignInScreen() {
           value={mode}
           onChange={(value) => router.setParams({ mode: value })}
         />
-        {mode === 'signIn' ? <SignInForm /> : <SignUpForm />}
+        {/* Both forms stay mounted, so that switching between them loses no text. */}
+        <View style={mode === 'signIn' ? styles.form : styles.hidden}>
+          <SignInForm />
+        </View>
+        <View style={mode === 'signUp' ? styles.form : styles.hidden}>
+          <SignUpForm />
+        </View>
       </ScreenScrollView>
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.md },
+  hidden: { display: 'none' },
+});

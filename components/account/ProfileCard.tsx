@@ -23,12 +23,14 @@ export function ProfileCard({ member }: { member: MemberSession }) {
         <View style={[styles.avatarBorder, { borderColor: colors.accent }]}>
           <Avatar id={member.userId} name={displayName} size={60} />
         </View>
-        <IconButton
-          icon="pencil-outline"
-          variant="outlined"
-          label={t('account.rename.title')}
-          onPress={() => setIsRenaming(true)}
-        />
+        {!member.isBanned && (
+          <IconButton
+            icon="create-outline"
+            variant="outlined"
+            label={t('account.rename.title')}
+            onPress={() => setIsRenaming(true)}
+          />
+        )}
       </View>
       <View>
         <Text variant="headline">{displayName}</Text>

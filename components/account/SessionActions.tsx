@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { ListGroup, ListItem } from '@/components/ui';
+import { ListGroup, ListItem, Section } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useSignOut } from '@/hooks/account/useAccountActions';
 import { useLocale } from '@/hooks/useLocale';
@@ -15,7 +15,7 @@ export function SessionActions({ userId }: { userId: string }) {
   const { mutate: signOut, isPending: isSigningOut } = useSignOut(userId);
 
   return (
-    <>
+    <Section title={t('account.hub.yourAccount')}>
       <ListGroup>
         <ListItem
           icon="log-out-outline"
@@ -32,6 +32,6 @@ export function SessionActions({ userId }: { userId: string }) {
         />
       </ListGroup>
       {isDeletionOpen && <DeleteAccountSheet onClose={() => setIsDeletionOpen(false)} />}
-    </>
+    </Section>
   );
 }

@@ -1,8 +1,10 @@
 import { FormProvider } from 'react-hook-form';
 
 import { Button } from '@/components/ui';
+import { useSession } from '@/contexts/SessionContext';
 import { MIN_PASSWORD_LENGTH, signUpFormSchema } from '@/domain/account/forms';
 import { useSignUp } from '@/hooks/account/useAuthentication';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useLocale } from '@/hooks/useLocale';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { getDeviceCountry } from '@/lib/account/deviceCountry';
@@ -21,6 +23,8 @@ export function SignUpForm() {
     hasAcceptedTerms: false,
   });
   const signUp = useSignUp();
+  const { status } = useSession();
+  useDiscardConfirmation(form.formState.isDirty && status !== 'member');
 
   return (
     <FormProvider {...form}>

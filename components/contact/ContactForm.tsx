@@ -1,3 +1,4 @@
+import { IntroCard } from '@/components/account/IntroCard';
 import { goBack, ScreenFooter, ScreenScrollView, StackScreen } from '@/components/navigation';
 import { Button, EmptyState, FormError, FormTextField, OfflineBanner, Text } from '@/components/ui';
 import {
@@ -11,8 +12,6 @@ import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useLocale } from '@/hooks/useLocale';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { getErrorMessageKey, getErrorReason } from '@/lib/errors';
-
-import { IntroCard } from '../account/IntroCard';
 
 /** The contact screen of a member, whose answer goes to `email`. */
 export function ContactForm({ email }: { email: string }) {

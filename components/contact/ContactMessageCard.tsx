@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Avatar } from '@/components/account/Avatar';
 import { Card, Text } from '@/components/ui';
 import { spacing } from '@/constants/layout';
 import type { ContactMessage } from '@/domain/contact/schemas';
 import { useAuthorName } from '@/hooks/account/useAuthorName';
 import { useLocale } from '@/hooks/useLocale';
-
-import { Avatar } from '../account/Avatar';
 
 /** The sender's avatar and name above one line of `details`. */
 export function MessageSender({ message, details }: { message: ContactMessage; details: string }) {

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { signOut } from 'firebase/auth';
 
 import { useServices } from '@/contexts/ServicesContext';
@@ -11,6 +11,7 @@ import { callFunction } from '@/lib/firebase/callFunction';
 import { ACCOUNT_SCOPE } from '@/lib/queries';
 
 import { useLocale } from '../useLocale';
+import { AUTHOR_NAMES_KEY } from './useAuthorName';
 
 export function useRenameProfile() {
   const { t } = useLocale();
@@ -73,11 +74,15 @@ export function useSignOut(userId: string) {
 export function useDeleteAccount() {
   const { t } = useLocale();
   const { auth, functions } = useServices();
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async () => {
       await callFunction(functions, requestAccountDeletionContract, {});
       await signOut(auth);
     },
-    onSuccess: () => showToast(t('account.deletion.done')),
+    onSuccess: () => {
+      showToast(t('account.deletion.done'));
+      void queryClient.invalidateQueries({ queryKey: AUTHOR_NAMES_KEY });
+    },
   });
 }

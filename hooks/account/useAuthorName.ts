@@ -7,6 +7,7 @@ import { fetchDocument } from '@/lib/firebase/reads';
 
 import { useLocale } from '../useLocale';
 
+export const AUTHOR_NAMES_KEY = ['publicProfiles'];
 const NAME_STALE_TIME_MS = 2 * 60_000;
 
 const publicProfileSchema = userSchema.pick({ displayName: true });
@@ -22,7 +23,7 @@ export function useAuthorName(userId: string | null | undefined): string | undef
   const ownName = profile?.id === userId ? profile?.displayName : undefined;
 
   const { data, isError, isPaused } = useQuery({
-    queryKey: ['publicProfiles', userId],
+    queryKey: [...AUTHOR_NAMES_KEY, userId],
     queryFn: () => fetchDocument(firestore, `publicProfiles/${userId}`, publicProfileSchema),
     enabled: Boolean(userId) && ownName === undefined,
     staleTime: NAME_STALE_TIME_MS,

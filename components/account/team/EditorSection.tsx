@@ -1,18 +1,9 @@
 import { useState } from 'react';
 
-import {
-  Button,
-  IconButton,
-  ListGroup,
-  ListItem,
-  QueryContent,
-  Section,
-  Sheet,
-  SkeletonRows,
-} from '@/components/ui';
+import { Button, IconButton, ListGroup, ListItem, Section, Sheet } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import type { User } from '@/domain/account/user';
-import { useEditors, useGrantEditor, useRevokeEditor } from '@/hooks/account/useTeam';
+import { useGrantEditor, useRevokeEditor } from '@/hooks/account/useTeam';
 import { useLocale } from '@/hooks/useLocale';
 import { requestConfirmation } from '@/lib/feedback';
 
@@ -74,22 +65,17 @@ function GrantEditorSheet({ onClose }: { onClose(): void }) {
   );
 }
 
-export function EditorSection() {
+export function EditorSection({ editors }: { editors: User[] }) {
   const { t } = useLocale();
   const [isGrantOpen, setIsGrantOpen] = useState(false);
-  const editorsQuery = useEditors();
 
   return (
     <Section title={t('account.team.editors')}>
-      <QueryContent query={editorsQuery} skeleton={<SkeletonRows rowCount={2} />}>
-        {(editors) => (
-          <ListGroup>
-            {editors.map((editor) => (
-              <EditorRow key={editor.id} editor={editor} isLastEditor={editors.length === 1} />
-            ))}
-          </ListGroup>
-        )}
-      </QueryContent>
+      <ListGroup>
+        {editors.map((editor) => (
+          <EditorRow key={editor.id} editor={editor} isLastEditor={editors.length === 1} />
+        ))}
+      </ListGroup>
       <Button
         icon="person-add-outline"
         label={t('account.team.grant.title')}

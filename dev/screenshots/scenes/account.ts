@@ -35,6 +35,18 @@ export const scenes: Scene[] = [
     login: 'member',
     prepare: ({ pressControl, t }) => pressControl(t('account.deletion.action')),
   },
+  {
+    name: 'account-sign-out-unsent',
+    path: '/account',
+    login: 'member',
+    getStores: () => ({
+      discussionDrafts: { 'threads/any': { messageId: 'draft', title: '', text: 'Amen' } },
+    }),
+    async prepare({ page, pressControl, t }) {
+      await pressControl(t('account.signOut.action'));
+      await page.getByText(t('account.signOut.unsentTitle')).waitFor();
+    },
+  },
   { name: 'account-sign-in', path: SIGN_IN_PATH },
   {
     name: 'account-sign-in-error',

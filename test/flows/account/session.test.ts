@@ -2,6 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { FAKE_PUSH_TOKEN } from '@/dev/fakes/fakePushService';
 import { requestDeletion } from '@/functions/src/account/requestDeletion';
+import { DRAFTS_STORE } from '@/lib/forums/drafts';
+import { ACCOUNT_SCOPE } from '@/lib/queries';
+import { encodeValue } from '@/lib/storage/envelope';
+import { QueryCache } from '@/lib/storage/queryCache';
 import {
   closeApp,
   launchApp,
@@ -31,6 +35,12 @@ function listStoredKeysMentioning({ id, email, displayName }) {
   return [...storedTexts]
     .filter((entry) => [id, email, displayName].some((value) => entry.join().includes(value)))
     .map(([key]) => key);
+}
+
+/** Must run before the launch, which reads storage once. */
+function storeForumDraft(text) {
+  const drafts = { 'threads/praises': { messageId: 'draft', title: '', text } };
+  storedTexts.set(`store:${DRAFTS_STORE.name}`, encodeValue(drafts));
 }
 
 function readPushToken(member) {
@@ -63,6 +73,7 @@ describe('a restart', () => {
 
   test('after the account was deleted elsewhere erases it from the phone', async () => {
     const member = await createMember();
+    storeForumDraft(`Greetings from ${member.displayName}`);
     await openAccountScreen(member);
     await closeApp();
     await requestDeletion(serverContext, member.id);
@@ -122,11 +133,23 @@ describe('the profile', () => {
 describe('signing out', () => {
   test('leaves nothing of the account on the phone', async () => {
     const member = await createMember();
+    await new QueryCache(new Map()).saveResult([ACCOUNT_SCOPE, member.id], 'A private result');
     await openAccountScreen(member);
 
     await pressControl('Sign out');
 
     await waitFor(() => expect(listStoredKeysMentioning(member)).toEqual([]));
+  });
+
+  test('can be cancelled when a draft is unsent', async () => {
+    storeForumDraft('Amen');
+    const { auth } = await openAccountScreen(await createMember());
+
+    await pressControl('Sign out');
+    await pressControl('Stay signed in');
+
+    await screen.findByRole('button', { name: 'Sign out' });
+    expect(auth.currentUser).not.toBeNull();
   });
 
   test('works offline', async () => {

@@ -87,6 +87,30 @@ describe('signing in', () => {
   });
 });
 
+describe('the sign-in prompt', () => {
+  beforeEach(async () => {
+    await launchApp('/community');
+    await pressControl('Send news from your church');
+    await pressControl('Sign in');
+  });
+
+  test('continues the action after sign-in', async () => {
+    await submitSignIn(await createMember());
+
+    expect(await screen.findByRole('heading', { name: 'New report' })).toBeOnTheScreen();
+  });
+
+  test('drops the action when the user goes back', async () => {
+    await pressControl('Back');
+    await pressControl('Account');
+    await pressControl('Sign in');
+
+    await submitSignIn(await createMember());
+
+    expect(await findSignOutButton()).toBeOnTheScreen();
+  });
+});
+
 describe('resetting a password', () => {
   async function requestReset(email) {
     await openSignIn();
@@ -158,6 +182,24 @@ describe('signing up', () => {
     await pressControl('Back');
 
     expect(await screen.findByDisplayValue('Bishoy')).toBeOnTheScreen();
+  });
+
+  test('keeps the form while the sign-in tab is shown', async () => {
+    await fillSignUp(buildCredentials());
+
+    await pressControl('I have an account', 'tab');
+    await screen.findByText('Forgot your password?');
+    await pressControl("I'm new here", 'tab');
+
+    expect(await screen.findByDisplayValue('Bishoy')).toBeOnTheScreen();
+  });
+
+  test('is not abandoned without a question', async () => {
+    await fillSignUp(buildCredentials());
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('asks for the country when the device has no region', async () => {

@@ -24,6 +24,14 @@ describe('the editor area', () => {
     expect(await screen.findByText('Page not found')).toBeOnTheScreen();
   });
 
+  test('lets a guest who followed a link continue to Daily', async () => {
+    await launchApp('/editor/team');
+
+    await pressControl('Go to Daily');
+
+    expect(await screen.findByRole('tab', { name: 'Daily' })).toBeSelected();
+  });
+
   test("is not on a member's account screen", async () => {
     await launchApp('/account', { account: await createMember() });
 
