@@ -25,6 +25,6 @@ export function LiveIndicator({ isPlaying }: { isPlaying: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
   line: { flex: 1, height: 2 },
 });

@@ -56,7 +56,7 @@ export function Timeline({ positionSec, durationSec, onSeek }: TimelineProps) {
           setDrag(undefined);
         }}
         minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.surfaceRaised}
+        maximumTrackTintColor={colors.border}
         thumbTintColor={colors.accent}
         thumbSize={16}
         style={styles.slider}

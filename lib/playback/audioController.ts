@@ -127,9 +127,9 @@ export class AudioController {
     if (this.state.item) this.applySavedRate(this.state.item);
   }
 
+  /** Lasts until another item opens. */
   setMuted(isMuted: boolean): void {
     this.engine.setMuted(isMuted);
-    this.store.setState({ isMuted });
   }
 
   setSleepTimer(sleepTimer: SleepTimer | undefined): void {
@@ -145,7 +145,7 @@ export class AudioController {
       this.setSleepTimer(undefined);
     }
     const timeline = { positionSec: Math.floor(startSec), durationSec: item.durationSec ?? 0 };
-    this.store.setState({ item, ...timeline, status: 'loading', isMuted: false });
+    this.store.setState({ item, ...timeline, status: 'loading' });
     this.applySavedRate(item);
     this.prepareToPlay();
     this.stream.openItem(item, startSec);

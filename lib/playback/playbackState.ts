@@ -10,7 +10,6 @@ export interface PlaybackState {
   /** 0 for a live stream and while the length is unknown. */
   durationSec: number;
   rate: number;
-  isMuted: boolean;
   sleepTimer: SleepTimer | undefined;
 }
 
@@ -20,7 +19,6 @@ export const IDLE_PLAYBACK_STATE: PlaybackState = {
   positionSec: 0,
   durationSec: 0,
   rate: 1,
-  isMuted: false,
   sleepTimer: undefined,
 };
 

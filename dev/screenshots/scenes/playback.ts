@@ -4,7 +4,7 @@ import type { SeedContext } from '../../seed/seedContext';
 import type { Scene, SceneControls } from '../scene';
 
 const SAVED_PATH = '/listen?segment=saved';
-const SPEAKER = { ar: 'الأنبا يوسابيوس', en: 'Bishop Eusebius' };
+const SPEAKER = { ar: 'الأنبا أوسابيوس', en: 'Bishop Eusebius' };
 
 /** Each `url` is relative to the media server. */
 const ITEMS = {

@@ -81,6 +81,15 @@ test('a download shows its size and the storage used', async () => {
   expect(screen.getByText('1.2 MB used on this phone')).toBeOnTheScreen();
 });
 
+test('the storage row in Settings opens the downloads', async () => {
+  await completeDownload();
+  await restartApp('/settings');
+
+  await pressControl(/1.2 MB used on this phone/);
+
+  expect(await screen.findByText('Fr. Luke · 1.2 MB')).toBeOnTheScreen();
+});
+
 test('a downloaded sermon plays offline after a restart', async () => {
   await completeDownload();
   goOffline();

@@ -1,76 +1,21 @@
-// The controller without screens, on both platforms, with JavaScript timers stopped throughout.
-import { setImmediate } from 'node:timers/promises';
-
-import { Platform } from 'react-native';
-
-import { DATA_USAGE_STORE } from '@/lib/downloads/dataUsage';
-import { DownloadManager } from '@/lib/downloads/downloadManager';
-import { DOWNLOADS_STORE } from '@/lib/downloads/downloadRecords';
-import { networkStore } from '@/lib/network';
 import { acquireAudioFocus, releaseAudioFocus } from '@/lib/playback/audioFocus';
-import { createPlayback } from '@/lib/playback/createPlayback';
 import { createMinutesTimer } from '@/lib/playback/sleepTimer';
-import { openDeviceStorage } from '@/lib/storage/deviceStorage';
 import { setStorageCapacity } from '@/test/support/fakes/asyncStorage';
 import * as audio from '@/test/support/fakes/audioPlayer';
 import { advancePlayback, getAudioState } from '@/test/support/fakes/audioPlayer';
-import { setConnectionType } from '@/test/support/fakes/netInfo';
 import { buildAudioItem, buildLiveItem } from '@/test/support/fixtures/playback';
 
-let controller;
-let stopController;
+import {
+  controller,
+  describeController,
+  listenFor,
+  playItem,
+  runAndFlush,
+  startController,
+  stopController,
+} from './controllerHarness';
 
-async function startController() {
-  const storage = await openDeviceStorage();
-  const downloads = new DownloadManager(
-    storage.getStore(DOWNLOADS_STORE),
-    storage.getStore(DATA_USAGE_STORE),
-  );
-  ({ controller } = createPlayback(undefined, storage, downloads));
-  stopController = controller.startMonitoring();
-}
-
-/** Runs `action` and delivers the native events that follow from it. */
-async function runAndFlush(action) {
-  await action();
-  await setImmediate();
-  await setImmediate();
-}
-
-async function playItem(item = buildAudioItem(), options = {}) {
-  await runAndFlush(() => controller.playItem(item, options));
-}
-
-async function listenFor(elapsedSec) {
-  jest.setSystemTime(Date.now() + elapsedSec * 1000);
-  await advancePlayback(elapsedSec, { stepSec: 5 });
-}
-
-function changeConnection(type) {
-  return runAndFlush(() => {
-    setConnectionType(type);
-    networkStore.setState({ isOnline: type !== 'none', isWifi: type === 'wifi' });
-  });
-}
-
-const getStatus = () => controller.store.getState().status;
-
-describe.each(['android', 'ios'])('on %s', (platform) => {
-  let platformProperty;
-
-  beforeEach(async () => {
-    platformProperty = jest.replaceProperty(Platform, 'OS', platform);
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
-    await changeConnection('wifi');
-    await startController();
-  });
-
-  afterEach(() => {
-    stopController();
-    platformProperty.restore();
-    jest.useRealTimers();
-  });
-
+describeController(() => {
   describe('positions', () => {
     test('a sermon resumes at exactly 12:30 after the app is killed while it plays', async () => {
       await playItem();
@@ -168,130 +113,6 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
       expect(getAudioState().rate).toBe(expectedRate);
     });
   });
-
-  describe('lock screen', () => {
-    test('playing enables background audio and shows the item', async () => {
-      await playItem();
-
-      expect(getAudioState()).toMatchObject({
-        audioMode: { shouldPlayInBackground: true, interruptionMode: 'doNotMix' },
-        lockScreen: { title: 'Thanksgiving', artist: 'Fr. Luke' },
-      });
-    });
-
-    test('a second sermon updates the controls without activating them again', async () => {
-      await playItem();
-
-      await playItem(buildAudioItem({ id: 'hope', title: { en: 'Hope' } }));
-
-      expect(getAudioState()).toMatchObject({
-        lockScreen: { title: 'Hope' },
-        lockScreenActivationCount: 1,
-      });
-    });
-
-    test('the controls are activated again after a stop only on Android', async () => {
-      await playItem();
-      controller.stop();
-
-      await playItem(buildLiveItem());
-
-      expect(getAudioState().lockScreenActivationCount).toBe(platform === 'android' ? 2 : 1);
-    });
-
-    test('Pause pauses the controller', async () => {
-      await playItem();
-
-      await runAndFlush(audio.pressLockScreenPause);
-
-      expect(getStatus()).toBe('paused');
-    });
-
-    test('Play reloads a paused station', async () => {
-      await playItem(buildLiveItem());
-      await runAndFlush(audio.pressLockScreenPause);
-
-      await runAndFlush(audio.pressLockScreenPlay);
-
-      expect(getAudioState()).toMatchObject({ isPlaying: true, loadCount: 2 });
-    });
-
-    test('Play does not restart an item that the user closed', async () => {
-      await playItem();
-      controller.stop();
-
-      await runAndFlush(audio.pressLockScreenPlay);
-
-      expect(getAudioState().isPlaying).toBe(false);
-    });
-
-    test.each([
-      ['lock-screen Play', [audio.pressLockScreenPause, audio.pressLockScreenPlay]],
-      ['rebuffering', [audio.stallStream, audio.recoverStream]],
-    ])('a phone call pauses playback after %s', async (_cause, events) => {
-      await playItem();
-      for (const emitEvent of events) await runAndFlush(emitEvent);
-
-      await runAndFlush(audio.receivePhoneCall);
-
-      expect(getStatus()).toBe('paused');
-    });
-  });
-
-  describe('outages', () => {
-    test('the radio resumes by itself after a 10 s outage', async () => {
-      await playItem(buildLiveItem());
-      await listenFor(5);
-      await changeConnection('none');
-      await listenFor(10);
-
-      await changeConnection('cellular');
-
-      expect(getAudioState()).toMatchObject({ isPlaying: true, loadCount: 2 });
-    });
-
-    test('the radio stays silent when the user paused during the outage', async () => {
-      await playItem(buildLiveItem());
-      await listenFor(5);
-      await changeConnection('none');
-      controller.pause();
-      await listenFor(10);
-
-      await changeConnection('wifi');
-
-      expect(getAudioState()).toMatchObject({ isPlaying: false, loadCount: 1 });
-    });
-
-    test('a second item opened offline also has no connection', async () => {
-      await changeConnection('none');
-      await playItem();
-
-      await playItem(buildLiveItem());
-
-      expect(getStatus()).toBe('noConnection');
-    });
-
-    test('a sermon continues from its position after a player error', async () => {
-      await playItem();
-      await listenFor(45);
-
-      await runAndFlush(audio.failStream);
-
-      expect(getAudioState()).toMatchObject({ isPlaying: true, positionSec: 45, loadCount: 2 });
-    });
-  });
-
-  if (platform === 'android') {
-    test('the radio stays silent after a lock-screen Pause during an outage', async () => {
-      await playItem(buildLiveItem());
-      await changeConnection('none');
-      await runAndFlush(audio.pressLockScreenPause);
-
-      await changeConnection('wifi');
-
-      expect(getAudioState().isPlaying).toBe(false);
-    });
-  }
 
   describe('sleep timer', () => {
     test.each([

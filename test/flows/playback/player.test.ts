@@ -7,6 +7,7 @@ import { setDeviceClock } from '@/test/support/clock';
 import { advancePlayback, getAudioState, setAudioSource } from '@/test/support/fakes/audioPlayer';
 import {
   buildAudioItem,
+  buildLiveItem,
   SAVED_ROUTE,
   setStoredState,
   waitForAudio,
@@ -80,6 +81,12 @@ describe('the full player', () => {
     await startPlayer();
 
     expect(await screen.findByText('7.2 MB')).toBeOnTheScreen();
+  });
+
+  test('a live station offers no skipping, speed or download', async () => {
+    await startPlayer(buildLiveItem());
+
+    expect(screen.queryByRole('button', { name: /seconds|Speed|Download/ })).toBeNull();
   });
 
   test('a stream opened offline shows "No connection"', async () => {

@@ -184,5 +184,4 @@ export const fileSystemModule = {
   Directory,
   Paths,
   FileMode,
-  UploadType: { BINARY_CONTENT: 0, MULTIPART: 1 },
 };
