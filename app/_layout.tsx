@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AccountHost } from '@/components/account/AccountHost';
 import { HymnProgressSync } from '@/components/hymns/HymnProgressSync';
+import { StationTitleSync } from '@/components/radio/StationTitleSync';
 import { ReminderHost } from '@/components/reminders/ReminderHost';
 import { ConfirmationSheet, PortalHost, Toast } from '@/components/ui';
 import { usePreferences } from '@/contexts/PreferencesContext';
@@ -44,6 +45,7 @@ export default function RootLayout() {
         <AccountHost />
         <HymnProgressSync />
         <ReminderHost />
+        <StationTitleSync />
         <ConfirmationSheet />
         <Toast />
       </View>

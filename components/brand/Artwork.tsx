@@ -14,7 +14,10 @@ const MAX_THUMBNAIL_SIZE = 72;
 
 /** The same `id` always gives the same gradient. */
 export function pickGradient(id: string): GradientName {
-  const checksum = [...id].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const checksum = [...id].reduce(
+    (sum, character) => (sum * 31 + character.charCodeAt(0)) % 9973,
+    0,
+  );
   return ARTWORK_GRADIENTS[checksum % ARTWORK_GRADIENTS.length] ?? 'annual';
 }
 

@@ -1,4 +1,4 @@
-import { Fragment, useId, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useId, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
@@ -24,7 +24,7 @@ export function Portal({ children }: PropsWithChildren) {
   return null;
 }
 
-/** Hides `children` from screen readers while a portal covers them. */
+/** Hides from screen readers whatever the topmost portal covers. */
 export function PortalHost({ children }: PropsWithChildren) {
   const portals = Object.entries(useStore(portalStore));
   return (
@@ -32,8 +32,15 @@ export function PortalHost({ children }: PropsWithChildren) {
       <View aria-hidden={portals.length > 0} collapsable={false} style={styles.content}>
         {children}
       </View>
-      {portals.map(([id, node]) => (
-        <Fragment key={id}>{node}</Fragment>
+      {portals.map(([id, node], index) => (
+        <View
+          key={id}
+          aria-hidden={index < portals.length - 1}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        >
+          {node}
+        </View>
       ))}
     </>
   );

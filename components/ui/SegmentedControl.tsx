@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 interface SegmentedControlProps<Value> {
   options: { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function SegmentedControl<Value extends string>({

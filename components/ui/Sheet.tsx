@@ -82,11 +82,7 @@ function SheetPanel({
   const backdropStyle = useAnimatedStyle(() => ({ opacity: 1 - offsetY.get() / windowHeight }));
 
   return (
-    <View
-      aria-modal
-      onAccessibilityEscape={onClose}
-      style={[StyleSheet.absoluteFill, styles.overlay]}
-    >
+    <View onAccessibilityEscape={onClose} style={[StyleSheet.absoluteFill, styles.overlay]}>
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]}
       />

@@ -51,6 +51,8 @@ describe('on Android', () => {
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
       'RECORD_AUDIO',
+      // Without it a show's reminder can arrive late on Android 12 and later.
+      'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
       // expo-image-picker needs it for the camera on Android 9 and earlier.
       'WRITE_EXTERNAL_STORAGE',

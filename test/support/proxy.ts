@@ -4,6 +4,7 @@ import net from 'node:net';
 // A document in a listen stream, with its message number, or the result of a single request.
 const READ_PATTERN =
   /\[\d+,\[\{"documentChange":\{"document":\{"name":"[^"]+"|"(aggregateFields|found|missing)":/g;
+const CHUNK_HEADER = /\r\n[0-9a-f]+\r\n/g;
 
 /**
  * A loopback TCP proxy between the app and its servers. `mode` is `open`, `cut` (connections are
@@ -69,7 +70,9 @@ export class FaultProxy {
     upstream.on('data', (chunk) => {
       if (this.mode !== 'open' || client.destroyed) return;
       this.traffic.byteCount += chunk.length;
-      unscannedText = this.countReads(unscannedText + chunk.toString('latin1'));
+      unscannedText = this.countReads(
+        (unscannedText + chunk.toString('latin1')).replace(CHUNK_HEADER, ''),
+      );
       client.write(chunk);
     });
   }
