@@ -17,7 +17,7 @@ function isReason(value: unknown): value is Reason {
 export function translateIssue(issue: z.core.$ZodRawIssue): string {
   const reason = issue.code === 'custom' ? issue.params?.reason : undefined;
   if (isReason(reason)) return i18n.t(`validation.reasons.${reason}`);
-  if (issue.input === undefined || issue.input === '') return i18n.t('validation.required');
+  if ((issue.input ?? '') === '') return i18n.t('validation.required');
 
   switch (issue.code) {
     case 'too_small': {

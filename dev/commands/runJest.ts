@@ -1,3 +1,4 @@
+import { assertIndexesAreDeclared } from '../backend/indexCheck';
 import { startLoopbackBackend } from '../backend/startBackend';
 import { runProgram } from './runCommand';
 
@@ -7,4 +8,5 @@ export async function runJest(args: string[], workerCount: number): Promise<void
   await runProgram('jest', [`--maxWorkers=${workerCount}`, ...args], {
     NAQOUS_BACKEND_ADDRESSES: JSON.stringify(addresses),
   });
+  await assertIndexesAreDeclared(addresses);
 }

@@ -29,9 +29,11 @@ const usageSchema = z.object({
 });
 export type Usage = z.infer<typeof usageSchema>;
 
+export const itemKeySchema = z.object({ contentType: contentTypeSchema, id: idSchema });
+
 export const deleteItemCallable = {
   name: 'deleteItem',
-  input: z.object({ contentType: contentTypeSchema, id: idSchema }),
+  input: itemKeySchema,
   /** The item was deleted when `usages` is empty. */
   output: z.object({ usages: z.array(usageSchema) }),
 };

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { dateTimeSchema, languageSchema } from '../fields';
+import { dateTimeSchema } from '../fields';
 import { newsSectionSchema } from '../news/schemas';
 import { foldText } from '../search/foldText';
 import { SPEAKER_RANKS } from '../sermons/schemas';
@@ -10,10 +10,7 @@ import type { ContentRecord, ContentType } from './contentTypes';
 /** The short fields that an editor's list shows under a title, where the item has them. */
 export const entryDetailsSchema = z
   .object({
-    lang: languageSchema,
     date: z.string(),
-    verseRef: z.string(),
-    source: z.string(),
     section: newsSectionSchema,
     publishedAt: dateTimeSchema,
     airedAt: dateTimeSchema,
@@ -25,14 +22,14 @@ export const entryDetailsSchema = z
     rank: z.enum(SPEAKER_RANKS),
     active: z.boolean(),
     inCourse: z.boolean(),
-    isBibleTeaching: z.boolean(),
     sortOrder: z.number(),
   })
   .partial();
 
 /**
- * A document of `editorSearchEntries`, which lists and searches every content type but sermons,
- * whose public entries serve editors too. Queries filter on `contentType`, `parentId` and
+ * A document of `editorSearchEntries`, which lists and searches every content type but daily
+ * entries and sermons, whose public entries serve editors too.
+ * Queries filter on `contentType`, `parentId` and
  * `tokens.TOKEN`, and the id gives the order.
  */
 export const editorEntrySchema = z.object({

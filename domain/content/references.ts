@@ -27,3 +27,11 @@ export const REFERENCES: Reference[] = [
 export function listReferencesFrom(source: ContentType): Reference[] {
   return REFERENCES.filter((reference) => reference.source === source);
 }
+
+/** The field that holds the station, season or hymn under which editors list an item. */
+export const PARENT_FIELDS: Partial<Record<ContentType, string>> = {
+  scheduleSlots: 'stationId',
+  episodes: 'stationId',
+  hymns: 'seasonId',
+  recordings: 'hymnId',
+};

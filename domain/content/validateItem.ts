@@ -1,5 +1,6 @@
 import { getDailyEntryId } from '../daily/schemas';
 import { languageSchema } from '../fields';
+import { convertLegacyCoptic, isLegacyCoptic } from '../hymns/legacyFont';
 import { detectTextDirection } from '../localization';
 import {
   getContentSchema,
@@ -25,13 +26,25 @@ export function resolveItemId(contentType: ContentType, input: ContentRecord): s
     : input.id;
 }
 
-/** Values that follow from other fields. The schema drops those that a type does not have. */
-function deriveDefaults(contentType: ContentType, input: ContentRecord) {
-  const title = findText(input, 'title', 'name', 'titleEn', 'titleAr');
-  const lang = detectTextDirection(title ?? '') === 'rtl' ? 'ar' : 'en';
-  if (contentType !== 'hymns') return { lang };
-  const mapType = /\.pdf($|\?)/i.test(findText(input, 'mapUrl') ?? '') ? 'pdf' : 'image';
-  return { titleAr: title, titleEn: title, mapType };
+function completeHymn(input: ContentRecord) {
+  const title = findText(input, 'titleEn', 'titleAr');
+  const textCoptic = findText(input, 'textCoptic') ?? '';
+  const mapExtension = /\.(pdf|png|jpe?g|webp)($|\?)/i.exec(findText(input, 'mapUrl') ?? '')?.[1];
+  return {
+    titleAr: title,
+    titleEn: title,
+    ...input,
+    ...(mapExtension && { mapType: mapExtension.toLowerCase() === 'pdf' ? 'pdf' : 'image' }),
+    textCoptic: isLegacyCoptic(textCoptic) ? convertLegacyCoptic(textCoptic) : textCoptic,
+  };
+}
+
+/** Adds the values that follow from other fields. A schema drops those that its type lacks. */
+export function completeItem(contentType: ContentType, input: ContentRecord): ContentRecord {
+  if (contentType === 'hymns') return completeHymn(input);
+  if (contentType === 'seasons') return { nameAr: input.nameEn, nameEn: input.nameAr, ...input };
+  const lang = detectTextDirection(findText(input, 'title', 'name') ?? '') === 'rtl' ? 'ar' : 'en';
+  return { lang, ...input };
 }
 
 function parseItem<Type extends ContentType>(
@@ -58,11 +71,11 @@ export function validateItem<Type extends ContentType>(
   const presentFields = Object.entries(input).filter(
     ([, value]) => value !== null && value !== undefined,
   );
-  const item = parseItem(contentType, {
-    ...deriveDefaults(contentType, input),
-    ...Object.fromEntries(presentFields),
-    id: resolveItemId(contentType, input),
-  });
+  const id = resolveItemId(contentType, input);
+  const item = parseItem(
+    contentType,
+    completeItem(contentType, { ...Object.fromEntries(presentFields), id }),
+  );
   const record: ContentRecord = item;
 
   for (const { field, url } of listMediaUrls(record)) {

@@ -7,7 +7,7 @@ import { toAsciiDigits } from '../digits';
 import { loopSegmentSchema } from '../hymns/schemas';
 import { stationSchema } from '../radio/schemas';
 import { parseClockTime, parseDate, parseDateTime, type DateOrder } from './dates';
-import { parseNumber, parseSeconds } from './numbers';
+import { formatSeconds, parseNumber, parseSeconds } from './numbers';
 
 /** Converts between the text of a cell and the value of a field. */
 export interface CellType {
@@ -85,11 +85,6 @@ export const callNumbersCell: CellType = {
       .map(({ country, number }) => `${country} ${number}`)
       .join('; '),
 };
-
-function formatSeconds(seconds: number): string {
-  const remainder = Number((seconds % 60).toFixed(3));
-  return `${Math.floor(seconds / 60)}:${remainder < 10 ? '0' : ''}${remainder}`;
-}
 
 function parseSegment(text: string) {
   const [start = '', end = '', firstVerse, lastVerse] = matchOrRefuse(

@@ -30,3 +30,9 @@ export function parseSeconds(text: string): number {
   if (seconds === 0 && hours > MAX_UNAMBIGUOUS_HOURS) throw new RefusalError('ambiguousDuration');
   return hours * 3600 + minutes * 60 + seconds;
 }
+
+/** The inverse of `parseSeconds`, as `m:ss` with milliseconds where there are any. */
+export function formatSeconds(seconds: number): string {
+  const remainder = Number((seconds % 60).toFixed(3));
+  return `${Math.floor(seconds / 60)}:${remainder < 10 ? '0' : ''}${remainder}`;
+}

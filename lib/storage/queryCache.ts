@@ -65,6 +65,11 @@ export class QueryCache {
     }
   }
 
+  /** Makes each saved result refetch when it is next shown. */
+  markAllStale(): void {
+    for (const entry of this.entries.values()) entry.savedAt = 0;
+  }
+
   /** Removes the results whose query key starts with `scope`. */
   removeScope(scope: string): Promise<void> {
     const prefix = `${KEY_PREFIX}[${JSON.stringify(scope)}`;

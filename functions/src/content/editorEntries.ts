@@ -6,8 +6,9 @@ import {
   getNameKey,
   type EditorEntry,
 } from '@/domain/content/editorEntry';
+import { PARENT_FIELDS } from '@/domain/content/references';
 import { foldText } from '@/domain/search/foldText';
-import { buildSearchTokens } from '@/domain/search/searchTokens';
+import { buildTokenMap } from '@/domain/search/searchTokens';
 
 import type { ContentChange, DocumentWrite } from './projection';
 
@@ -21,7 +22,6 @@ function padNumber(value: number): string {
 function getSortKey({ details, title }: Omit<EditorEntry, 'id'>): string {
   const instant = details.publishedAt ?? details.airedAt;
   if (instant) return padNumber(LATEST_TIME_MS - instant.getTime());
-  if (details.date) return details.date;
   if (details.start) return `${details.weekday} ${details.start}`;
   if (details.sortOrder !== undefined) return padNumber(SORT_ORDER_OFFSET + details.sortOrder);
   return foldText(title).slice(0, 60);
@@ -31,7 +31,7 @@ function createEntry(contentType: ContentType, item: ContentRecord): EditorEntry
   const entry = {
     itemId: item.id,
     ...getItemTitles(item),
-    parentId: findText(item, 'stationId', 'seasonId', 'hymnId'),
+    parentId: findText(item, PARENT_FIELDS[contentType] ?? ''),
     details: entryDetailsSchema.parse(item),
   };
   return { ...entry, id: `${contentType}_${getSortKey(entry)}_${item.id}` };
@@ -41,7 +41,7 @@ export function projectEditorEntry(
   contentType: ContentType,
   { before, after }: ContentChange<ContentRecord>,
 ): DocumentWrite[] {
-  if (contentType === 'sermons') return [];
+  if (contentType === 'sermons' || contentType === 'dailyEntries') return [];
 
   const writes: DocumentWrite[] = [];
   const previousEntry = before && createEntry(contentType, before);
@@ -57,7 +57,7 @@ export function projectEditorEntry(
       ...entry,
       contentType,
       nameKeys: [...new Set(titles.map((title) => getNameKey(contentType, title)))],
-      tokens: Object.fromEntries(buildSearchTokens(titles.join(' ')).map((token) => [token, true])),
+      tokens: buildTokenMap(titles),
     };
     writes.push({ operation: 'set', path: `editorSearchEntries/${entry.id}`, data });
   }
