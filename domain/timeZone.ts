@@ -71,5 +71,3 @@ export function toInstant({ isoDate, clockTime }: WallClock, timeZone: string): 
   const offsetAfterMs = getUtcOffsetMs(wallClockMs + DAY_MS, timeZone);
   return new Date(wallClockMs - (isInEffect(offsetAfterMs) ? offsetAfterMs : offsetBeforeMs));
 }
-
-export { addDays as shiftIsoDate } from './calendar/isoDate';

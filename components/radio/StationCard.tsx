@@ -18,7 +18,8 @@ const MAX_NARROW_WINDOW_WIDTH = 340;
 export function StationCard({ station }: { station: ListedStation }) {
   const { language } = useLocale();
   const { item, title, caption, progress } = useOnAir(station);
-  const isNarrow = useWindowDimensions().width <= MAX_NARROW_WINDOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale <= MAX_NARROW_WINDOW_WIDTH;
   const hasShow = progress !== undefined;
 
   return (

@@ -64,7 +64,6 @@ function BlockedNotificationsBanner() {
     <Banner
       icon="notifications-off-outline"
       title={t('reminders.blocked.title')}
-      message={t('reminders.blocked.message')}
       action={{ label: t('common.openSettings'), onPress: openSettings }}
     />
   );

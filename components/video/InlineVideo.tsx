@@ -62,6 +62,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     aspectRatio: 16 / 9,
     borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: THEMES.dark.colors.border,
     backgroundColor: THEMES.dark.colors.background,
     overflow: 'hidden',
   },

@@ -3,7 +3,7 @@ import type { ScheduleSlot } from './schemas';
 const DAY_MINUTES = 24 * 60;
 const WEEK_MINUTES = 7 * DAY_MINUTES;
 
-export type SlotTimes = Pick<ScheduleSlot, 'weekday' | 'start' | 'end'>;
+type SlotTimes = Pick<ScheduleSlot, 'weekday' | 'start' | 'end'>;
 
 function toMinuteOfDay(clockTime: string): number {
   return Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3, 5));

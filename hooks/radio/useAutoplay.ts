@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useAudioController } from '@/contexts/PlaybackContext';
@@ -6,15 +6,19 @@ import { findSlotOnAir } from '@/domain/radio/schedule';
 import { toStationItem } from '@/lib/radio/audioItems';
 import type { ListedStation } from '@/lib/radio/stations';
 
+type AutoplayParams = { autoplay?: string };
+
 /** Starts `station` once each time that the route receives the `autoplay` parameter. */
 export function useAutoplay(station: ListedStation): void {
-  const { autoplay } = useLocalSearchParams<{ autoplay?: string }>();
+  const { autoplay } = useLocalSearchParams<AutoplayParams>();
+  // router.setParams would address whichever screen is in front.
+  const navigation = useNavigation<{ setParams(params: AutoplayParams): void }>();
   const controller = useAudioController();
 
   useEffect(() => {
     if (!autoplay) return;
-    router.setParams({ autoplay: undefined });
+    navigation.setParams({ autoplay: undefined });
     const slotOnAir = findSlotOnAir(station.slots, station.timeZone, new Date());
     controller.playItem(toStationItem(station, slotOnAir));
-  }, [autoplay, controller, station]);
+  }, [autoplay, controller, navigation, station]);
 }

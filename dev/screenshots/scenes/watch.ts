@@ -1,6 +1,7 @@
 import type { Scene, SceneControls } from '../scene';
 
 const MOVIES_PATH = '/watch?segment=movies';
+const LESSONS_PATH = '/course/hymns/tenouosht?tab=lessons';
 
 function getMoviePositions() {
   return {
@@ -24,6 +25,14 @@ async function openPlayer({ page, pressControl }: SceneControls, controlName: st
 
 function openCathedralChannel(controls: SceneControls) {
   return openPlayer(controls, /^(Cathedral Live|بث الكاتدرائية)$/);
+}
+
+function playFirstLesson({ page, t }: SceneControls) {
+  return page
+    .getByLabel(t('playback.playItem', { title: '' }))
+    .filter({ visible: true })
+    .first()
+    .click();
 }
 
 export const scenes: Scene[] = [
@@ -50,10 +59,14 @@ export const scenes: Scene[] = [
     name: 'watch-video-channel',
     path: '/watch',
     prepare: async (controls) => {
-      // Not every Chromium build plays HLS, so the playlist is answered with the same video as MP4.
-      await controls.page.route('**/*.m3u8', (route) =>
-        route.continue({ url: `${controls.server.mediaOrigin}/files/video.mp4` }),
-      );
+      // Chromium plays HLS from another origin only in CORS mode.
+      await controls.page.evaluate(`{
+        const { load } = HTMLMediaElement.prototype;
+        void (HTMLMediaElement.prototype.load = function () {
+          this.crossOrigin = 'anonymous';
+          load.call(this);
+        });
+      }`);
       await openCathedralChannel(controls);
       await controls.pressControl(controls.t('playback.pause'));
     },
@@ -65,6 +78,22 @@ export const scenes: Scene[] = [
       await openPlayer(controls, controls.t('watch.play'));
       await controls.pressControl(controls.t('playback.pause'));
       await controls.pressControl(controls.t('playback.skipForward'));
+    },
+  },
+  {
+    name: 'watch-video-inline',
+    path: LESSONS_PATH,
+    prepare: async (controls) => {
+      await playFirstLesson(controls);
+      await controls.page.getByText(controls.t('playback.connecting')).waitFor({ state: 'hidden' });
+    },
+  },
+  {
+    name: 'watch-video-inline-no-connection',
+    path: LESSONS_PATH,
+    prepare: async (controls) => {
+      await controls.goOffline();
+      await playFirstLesson(controls);
     },
   },
   {

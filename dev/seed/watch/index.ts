@@ -6,7 +6,7 @@ import { MOVIES } from './movies';
 
 const CHANNELS = [
   { id: 'cathedral-live', nameEn: 'Cathedral Live', nameAr: 'بث الكاتدرائية' },
-  { id: 'lampstand', nameEn: 'Lampstand TV', nameAr: 'قناة المنارة الذهبية' },
+  { id: 'lampstand', nameEn: 'Lampstand TV', nameAr: 'قناة المنارة الذهبية', hasLogo: true },
   { id: 'little-flock', nameEn: 'Little Flock', nameAr: 'القطيع الصغير' },
   { id: 'monasteries', nameEn: 'Monastery Channel', nameAr: 'قناة الأديرة' },
   { id: 'psalmody', nameEn: 'Psalmody TV', nameAr: 'قناة التسبحة' },
@@ -16,9 +16,10 @@ const CHANNELS = [
 
 export async function seedWatch(context: SeedContext): Promise<void> {
   const { firestore, mediaOrigin } = context;
-  const channels = CHANNELS.map(({ isDead, ...channel }) => ({
+  const channels = CHANNELS.map(({ isDead, hasLogo, ...channel }) => ({
     ...channel,
     name: channel.nameEn,
+    logoUrl: hasLogo ? `${mediaOrigin}/files/channel-logo.svg` : '',
     hlsUrl: `${mediaOrigin}/files/${isDead ? 'missing' : 'channel'}.m3u8`,
   }));
   // Every movie plays the same two-minute file, whatever length it states.

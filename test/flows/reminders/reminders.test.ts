@@ -68,15 +68,20 @@ describe('the daily reminder', () => {
     await waitForNotification({ content: { title: 'قراءات اليوم' } });
   });
 
-  test('opens Daily when it is tapped', async () => {
-    await enableReminder();
-    await restartApp('/watch');
-    openRoute('/settings');
+  test.each(['/watch', '/settings'])(
+    'opens today in Daily when it is tapped on %s',
+    async (location) => {
+      await enableReminder();
+      await restartApp('/?date=2026-01-05');
+      await screen.findByText(/5 January 2026/);
+      openRoute(location);
 
-    act(() => tapNotification(getPendingNotifications()[0]));
+      act(() => tapNotification(getPendingNotifications()[0]));
 
-    expect(await screen.findByRole('tab', { name: 'Daily', selected: true })).toBeOnTheScreen();
-  });
+      await screen.findByRole('tab', { name: 'Daily', selected: true });
+      expect(screen.queryByText(/5 January 2026/)).not.toBeOnTheScreen();
+    },
+  );
 
   test('stays off and offers the settings when permission is refused', async () => {
     notificationSystem.promptAnswer = 'denied';
