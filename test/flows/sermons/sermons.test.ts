@@ -1,57 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
 import { THEMES } from '@/constants/colors';
-import { POSITIONS_STORE } from '@/lib/playback/positions';
 import { fetchFollowingSermons } from '@/lib/sermons/followingSermons';
 import { launchApp, pressControl, restartApp, typeText } from '@/test/support/app';
 import { saveContent } from '@/test/support/backend';
-import { setStoredState, waitForAudio } from '@/test/support/fixtures/playback';
+import { waitForAudio } from '@/test/support/fixtures/playback';
 import { listNumberedSermons, saveSermons, SERMONS_ROUTE } from '@/test/support/fixtures/sermons';
 import { waitForItemCount, waitForTexts } from '@/test/support/lists';
 import { goOffline, proxy } from '@/test/support/network';
 
+import { openSermons, selectFilter, SERMONS, storePosition, waitForTitles } from './steps';
+
 const SEARCH_LABEL = 'Search by title or speaker';
 const HIGHLIGHT_STYLE = { color: THEMES.light.colors.accentForeground };
-
-const SERMONS = [
-  { id: 'a', title: 'On hope', publishedAt: '2026-04-01', seriesId: 'john', seriesIndex: 10 },
-  {
-    id: 'b',
-    title: 'On joy',
-    publishedAt: '2026-03-01',
-    seriesId: 'john',
-    speakerId: 'bishop-titus',
-  },
-  {
-    id: 'c',
-    title: 'On love',
-    publishedAt: '2026-02-01',
-    seriesId: 'john',
-    seriesIndex: 2,
-    topic: 'fasting',
-  },
-  { id: 'd', title: 'On lowliness', publishedAt: '2026-01-01', topic: 'fasting' },
-];
-
-function waitForTitles(expectedTitles) {
-  return waitForTexts(/^On /, expectedTitles);
-}
-
-async function openSermons() {
-  await saveSermons(SERMONS);
-  await launchApp(SERMONS_ROUTE);
-  await screen.findByText('4 sermons');
-}
-
-async function selectFilter(facetLabel, name) {
-  await pressControl(facetLabel);
-  await pressControl(name);
-}
-
-function storePosition(itemId, overrides = {}) {
-  const position = { itemType: 'sermon', itemId, positionSec: 2880, durationSec: 3600 };
-  setStoredState(POSITIONS_STORE, [{ ...position, isFinished: false, ...overrides }]);
-}
 
 describe('the list', () => {
   test('sermons are listed newest first', async () => {
