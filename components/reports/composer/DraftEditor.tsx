@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, type PropsWithChildren } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { ScreenFooter, ScreenScrollView, StackScreen } from '@/components/navigation';
 import { Banner, Button, FormError, OfflineBanner, Text } from '@/components/ui';
@@ -29,11 +29,18 @@ export function DraftEditor({ draftKey, children }: PropsWithChildren<{ draftKey
   const draft = useDraft(draftKey);
   const { form, hasSaveFailed } = useReportForm(draftKey);
   const capture = useMediaCapture(draftKey);
+  const scrollViewRef = useRef<ScrollView>(null);
   useDiscardConfirmation(capture.recorder.isRecording || (hasSaveFailed && !draft?.isQueued));
 
   const isCapturing = capture.pendingType !== undefined;
   const isSaved = draft !== undefined && hasContent(draft) && !hasSaveFailed;
   const isMediaMissing = form.formState.isSubmitted && !draft?.media && !isCapturing;
+  const mediaError = capture.errorReason ?? (isMediaMissing && 'missing');
+
+  // On a small phone the recorder appears below the visible area.
+  function revealRecorder() {
+    if (capture.recorder.isRecording) scrollViewRef.current?.scrollToEnd();
+  }
 
   async function submitDraft() {
     if (!draft?.media) return;
@@ -60,8 +67,8 @@ export function DraftEditor({ draftKey, children }: PropsWithChildren<{ draftKey
       footer={
         <ScreenFooter>
           <FormError message={hasSaveFailed && t('common.storageFull')} />
-          {isMediaMissing ? (
-            <FormError message={t('reports.composer.mediaRequired')} />
+          {mediaError ? (
+            <FormError message={t(`reports.mediaErrors.${mediaError}`)} />
           ) : (
             <SubmissionHint userId={draftKey.userId} />
           )}
@@ -73,7 +80,7 @@ export function DraftEditor({ draftKey, children }: PropsWithChildren<{ draftKey
         </ScreenFooter>
       }
     >
-      <ScreenScrollView>
+      <ScreenScrollView ref={scrollViewRef} onContentSizeChange={revealRecorder}>
         <OfflineBanner />
         {isBanned && <Banner tone="error" icon="ban-outline" title={t('common.banned')} />}
         {!isCapturing && children}

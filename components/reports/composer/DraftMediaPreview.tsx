@@ -1,7 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Card, Icon, IconButton, Text } from '@/components/ui';
-import { spacing } from '@/constants/layout';
+import { Artwork } from '@/components/brand';
+import { IconButton, ListGroup, ListItem, Sheet, Text } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useLocale } from '@/hooks/useLocale';
 import type { DraftMedia } from '@/lib/reports/drafts';
@@ -9,8 +11,10 @@ import type { DraftMedia } from '@/lib/reports/drafts';
 import { AudioClip } from '../media/AudioClip';
 import { ReportMedia } from '../media/ReportMedia';
 
+/** One row, so that the name switch below it stays in view. Pressing it opens the full media. */
 export function DraftMediaPreview({ media, onRemove }: { media: DraftMedia; onRemove(): void }) {
   const { t, formatFileSize, formatPosition, joinDetails } = useLocale();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const uri = useServices().documentDirectoryUri + media.fileName;
   const { type, durationSec, levels, byteCount } = media;
   const removeButton = (
@@ -25,30 +29,39 @@ export function DraftMediaPreview({ media, onRemove }: { media: DraftMedia; onRe
   if (type === 'audio') {
     return <AudioClip uri={uri} durationSec={durationSec} levels={levels} action={removeButton} />;
   }
+  const title = t(`reports.composer.preview.${type}`);
   return (
-    <Card style={styles.card}>
-      <ReportMedia uri={uri} media={{ mediaType: type }} />
-      <View style={styles.row}>
-        <Icon name="shield-checkmark" size={20} color="success" />
-        <View style={styles.texts}>
-          <Text variant="captionStrong" color="success">
-            {t('reports.composer.metadataRemoved')}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {joinDetails(
-              durationSec !== undefined && formatPosition(durationSec),
-              formatFileSize(byteCount),
-            )}
-          </Text>
-        </View>
-        {removeButton}
-      </View>
-    </Card>
+    <>
+      <ListGroup>
+        <ListItem
+          leading={
+            <Artwork
+              id={uri}
+              gradient="annual"
+              size={64}
+              icon={type === 'video' ? 'play' : 'image'}
+            >
+              {type === 'photo' && (
+                <Image source={uri} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+              )}
+            </Artwork>
+          }
+          title={title}
+          subtitle={joinDetails(
+            durationSec !== undefined && formatPosition(durationSec),
+            formatFileSize(byteCount),
+            t('reports.composer.locationRemoved'),
+          )}
+          action={removeButton}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </ListGroup>
+      <Sheet isOpen={isSheetOpen} title={title} onClose={() => setIsSheetOpen(false)}>
+        <ReportMedia uri={uri} media={{ mediaType: type }} />
+        <Text variant="secondary" color="textMuted">
+          {t('reports.composer.privacyNote')}
+        </Text>
+      </Sheet>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingStart: spacing.sm },
-  texts: { flex: 1 },
-});

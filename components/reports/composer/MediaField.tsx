@@ -3,7 +3,7 @@ import { ActivityIndicator, Keyboard } from 'react-native';
 
 import { PermissionDeniedSheet } from '@/components/media/PermissionDeniedSheet';
 import { RecorderCard } from '@/components/media/RecorderCard';
-import { FormError, ListGroup, ListItem } from '@/components/ui';
+import { ListGroup, ListItem } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
 import { MAX_MEDIA_DURATION_SEC, type MediaType } from '@/domain/reports/mediaLimits';
 import type { MediaCapture } from '@/hooks/reports/useMediaCapture';
@@ -20,7 +20,7 @@ export function MediaField({ media, capture }: { media?: DraftMedia; capture: Me
   const { t } = useLocale();
   const { colors } = useTheme();
   const [sourceSheetType, setSourceSheetType] = useState<PickedMediaType>();
-  const { recorder, pendingType, errorReason } = capture;
+  const { recorder, pendingType } = capture;
 
   // What the camera or the recorder made exists nowhere else, so losing it needs a confirmation.
   function confirmLoss(action: 'replace' | 'remove') {
@@ -46,7 +46,6 @@ export function MediaField({ media, capture }: { media?: DraftMedia; capture: Me
   return (
     <>
       <MediaTypeButtons selectedType={pendingType ?? media?.type} onSelect={selectType} />
-      <FormError message={errorReason && t(`reports.mediaErrors.${errorReason}`)} />
       {recorder.isRecording && (
         <RecorderCard recorder={recorder} maxDurationSec={MAX_MEDIA_DURATION_SEC} />
       )}

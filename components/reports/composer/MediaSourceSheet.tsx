@@ -25,35 +25,36 @@ export function MediaSourceSheet({ type, onSelect, onClose }: MediaSourceSheetPr
     );
   }, []);
 
-  function openSettings() {
-    onClose();
-    void Linking.openSettings();
-  }
+  const settingsOption = {
+    value: 'settings',
+    icon: 'settings-outline',
+    label: t('common.openSettings'),
+  } as const;
 
   return (
-    <OptionSheet<MediaSource>
+    <OptionSheet<MediaSource | 'settings'>
       isOpen
       title={t(`reports.sources.${type}.title`)}
       options={[
+        ...(isCameraDenied ? [settingsOption] : []),
+        // Android may prompt again after a denial, so the camera stays in the list.
         { value: 'camera', icon: MEDIA_ICONS[type], label: t(`reports.sources.${type}.camera`) },
         { value: 'library', icon: 'images-outline', label: t('reports.sources.library') },
       ]}
-      onSelect={onSelect}
+      onSelect={(value) => (value === 'settings' ? Linking.openSettings() : onSelect(value))}
       onClose={onClose}
       header={
-        isCameraDenied && (
+        isCameraDenied ? (
           <Banner
             icon="lock-closed-outline"
             title={t('reports.permissions.camera.title')}
             message={t('reports.permissions.camera.message')}
-            action={{ label: t('common.openSettings'), onPress: openSettings }}
           />
+        ) : (
+          <Text variant="secondary" color="textMuted">
+            {t(`reports.sources.${type}.note`)}
+          </Text>
         )
-      }
-      footer={
-        <Text variant="caption" color="textMuted" align="center">
-          {t(`reports.sources.${type}.note`)}
-        </Text>
       }
     />
   );

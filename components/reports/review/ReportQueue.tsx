@@ -24,7 +24,6 @@ export function ReportQueue() {
           subtitle={joinDetails(
             t(`reports.mediaTypes.${report.mediaType}`),
             formatTimeAgo(report.createdAt),
-            report.place,
           )}
           onPress={() => router.push(`/editor/reports/${report.id}`)}
         />

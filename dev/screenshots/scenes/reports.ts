@@ -127,6 +127,12 @@ export const scenes: Scene[] = [
     ...COMPOSER,
     prepare: ({ pressControl, t }) => pressControl(t('reports.mediaTypes.audio')),
   },
+  {
+    name: 'reports-composer-preview',
+    ...COMPOSER,
+    getStores: storeDrafts({ media: PHOTO }),
+    prepare: ({ pressControl, t }) => pressControl(t('reports.composer.preview.photo')),
+  },
 
   { name: 'reports-mine', ...MINE },
   { name: 'reports-mine-guest', path: '/reports/mine' },

@@ -1,24 +1,20 @@
 import { addDays } from 'date-fns/addDays';
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../serverContext';
 import { getMediaRecords, getObjectKey, MEDIA_STAGES } from './mediaRecords';
 
 /**
- * Stops a file from being served. The record stays, without its owner, until the orphan job has
- * deleted the objects again: a deletion can fail, and an upload URL can outlive it.
+ * The update that stops a file from being served. Its record stays, without an owner, until the
+ * orphan job has deleted the objects again: a deletion can fail, and an upload URL can outlive it.
  */
-export function markMediaDeleted(
-  context: ServerContext,
-  transaction: Transaction,
-  mediaName: string,
-): void {
-  transaction.update(getMediaRecords(context).doc(mediaName), {
+export function buildTombstone(now = new Date()) {
+  return {
     stage: 'deleted',
     ownerId: FieldValue.delete(),
     uploadId: FieldValue.delete(),
-    orphanCheckAt: addDays(new Date(), 1),
-  });
+    orphanCheckAt: addDays(now, 1),
+  };
 }
 
 export async function deleteMediaObjects(context: ServerContext, mediaName: string): Promise<void> {
@@ -36,8 +32,6 @@ export async function purgeMedia(context: ServerContext, userId: string): Promis
       continue;
     }
     await deleteMediaObjects(context, snapshot.id);
-    await context.firestore.runTransaction(async (transaction) =>
-      markMediaDeleted(context, transaction, snapshot.id),
-    );
+    await snapshot.ref.update(buildTombstone());
   }
 }

@@ -15,7 +15,7 @@ const ORPHAN_CHECK_INTERVAL_DAYS = 7;
  * Last-Modified header gives the time of publication instead of the time of upload.
  */
 export const MEDIA_STAGES = ['incoming', 'private', 'public'] as const;
-export type MediaStage = (typeof MEDIA_STAGES)[number];
+type MediaStage = (typeof MEDIA_STAGES)[number];
 
 export const mediaRecordSchema = z.object({
   /** The random file name. */

@@ -1,4 +1,4 @@
-export interface UploadConstraints {
+interface UploadConstraints {
   contentType: string;
   byteCount: number;
 }

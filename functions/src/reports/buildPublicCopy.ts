@@ -24,6 +24,7 @@ export function buildPublicCopy(report: Report, displayName: string | undefined)
     mediaType: report.mediaType,
     mediaUrl: report.mediaUrl,
     durationSec: report.durationSec,
+    levels: report.levels,
     imageUrl: report.mediaType === 'photo' ? report.mediaUrl : undefined,
     reporterName: report.isNameShown ? displayName : undefined,
     publishedAt: new Date(),

@@ -4,8 +4,8 @@ import { HttpsError } from 'firebase-functions/https';
 import { getReportState, type Report } from '@/domain/reports/schemas';
 
 import { deleteReportComments } from '../forums/deleteReportComments';
-import { deleteMediaObjects, markMediaDeleted } from '../media/deleteMedia';
-import { getMediaName } from '../media/mediaRecords';
+import { buildTombstone, deleteMediaObjects } from '../media/deleteMedia';
+import { getMediaName, getMediaRecords } from '../media/mediaRecords';
 import { deleteNewsItem } from '../news/projections';
 import type { ServerContext } from '../serverContext';
 import { getReportReference, requireReport } from './readReport';
@@ -14,7 +14,7 @@ function stageRemoval(context: ServerContext, transaction: Transaction, report: 
   const state = getReportState(report);
   if (state === 'withdrawn' || state === 'unpublished') return;
   if (state === 'published') deleteNewsItem(context.firestore, transaction, report.id);
-  markMediaDeleted(context, transaction, getMediaName(report.mediaUrl));
+  transaction.update(getMediaRecords(context).doc(getMediaName(report.mediaUrl)), buildTombstone());
 }
 
 /**

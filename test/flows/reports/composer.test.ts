@@ -197,6 +197,15 @@ describe('photos and videos', () => {
     expect(listStoredFiles()).toEqual([]);
   });
 
+  test('the attached photo opens at full size', async () => {
+    await startReport();
+    await attachPhoto();
+
+    await pressControl(/Check your photo/);
+
+    expect(await screen.findByLabelText('Photo of the report')).toBeOnTheScreen();
+  });
+
   test('replacing a photo with a video leaves only the stripped video on the phone', async () => {
     await startReport();
     await attachPhoto();

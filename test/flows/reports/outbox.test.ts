@@ -126,6 +126,16 @@ test('a report leaves a phone whose storage is full', async () => {
   expect(screen.getByText('Submitted')).toBeOnTheScreen();
 });
 
+test('deleting a draft deletes its file', async () => {
+  openRoute('/reports/mine');
+
+  await pressControl('Delete draft');
+  await pressControl('Delete');
+
+  expect(await screen.findByText('No reports yet')).toBeOnTheScreen();
+  expect(listStoredFiles()).toEqual([]);
+});
+
 test('a draft whose file is gone asks for it again', async () => {
   new Directory(Paths.document, 'reports').delete();
 

@@ -27,3 +27,9 @@ test('only a photo becomes the image of the news item', () => {
   expect(buildPublicCopy(REPORT).imageUrl).toBe(REPORT.mediaUrl);
   expect(buildPublicCopy({ ...REPORT, mediaType: 'video' }).imageUrl).toBeUndefined();
 });
+
+test('a recording keeps its duration and waveform', () => {
+  const recording = { mediaType: 'audio', durationSec: 42, levels: [0.2, 0.9] };
+
+  expect(buildPublicCopy({ ...REPORT, ...recording })).toMatchObject(recording);
+});
