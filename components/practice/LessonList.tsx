@@ -2,7 +2,7 @@ import { useRef, useState, type ComponentProps } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { ScreenScrollView } from '@/components/navigation';
-import { EmptyState, ListGroup, ListItem, Tag } from '@/components/ui';
+import { EmptyState, Icon, ListGroup, ListItem } from '@/components/ui';
 import { InlineVideo } from '@/components/video/InlineVideo';
 import type { Hymn } from '@/domain/hymns/schemas';
 import { useLocale } from '@/hooks/useLocale';
@@ -34,13 +34,14 @@ export function LessonList({ hymn, emptyAction }: LessonListProps) {
             {hymn.lessonVideoUrls.map((_, index) => (
               <ListItem
                 key={index}
-                icon={index === selectedIndex ? 'videocam' : 'videocam-outline'}
+                icon="videocam-outline"
                 title={getLessonName(index)}
                 aria-selected={index === selectedIndex}
                 trailing={
-                  index === selectedIndex && (
-                    <Tag label={t('practice.lessons.current')} color="accentForeground" />
-                  )
+                  <Icon
+                    name={index === selectedIndex ? 'radio-button-on' : 'radio-button-off'}
+                    color="accentForeground"
+                  />
                 }
                 onPress={() => selectLesson(index)}
               />

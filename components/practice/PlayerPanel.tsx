@@ -3,22 +3,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { ScreenFooter } from '@/components/navigation';
 import { StreamStatusNotice } from '@/components/playback/StreamStatusNotice';
-import { Chip, ChipRow } from '@/components/ui';
 import { LEFT_TO_RIGHT, radius, spacing } from '@/constants/layout';
 import { useAudioController } from '@/contexts/PlaybackContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useItemStatus } from '@/hooks/playback/usePlayback';
 import { useSegments } from '@/hooks/practice/useSegments';
-import { useLocale } from '@/hooks/useLocale';
 import type { HymnDetail } from '@/lib/hymns/hymnDetail';
 import type { SegmentPlayer } from '@/lib/practice/segmentPlayer';
 
 import { LoopSheet } from './LoopSheet';
 import { LoopSummary } from './LoopSummary';
+import { ModeChips } from './ModeChips';
 import { PracticeRecordingSheet } from './PracticeRecordingSheet';
 import { RecordingTimeline } from './RecordingTimeline';
 import { SegmentStrip } from './SegmentStrip';
-import { CantorChip, RepeatChip, SilenceIntervalChip, SpeedChip } from './SettingChips';
+import { CantorChip, RepeatChip, SpeedChip } from './SettingChips';
 import { SegmentTransport, SkipTransport } from './Transport';
 
 interface PlayerPanelProps {
@@ -28,7 +27,6 @@ interface PlayerPanelProps {
 
 /** The player that stays below the map, the words and the lessons. */
 export function PlayerPanel({ detail, player }: PlayerPanelProps) {
-  const { t } = useLocale();
   const { colors } = useTheme();
   const controller = useAudioController();
   const status = useItemStatus(player.item);
@@ -60,17 +58,7 @@ export function PlayerPanel({ detail, player }: PlayerPanelProps) {
           <RepeatChip />
         </View>
       </View>
-      <ChipRow>
-        <View style={styles.modeChips}>
-          <Chip icon="cut-outline" label={t('practice.loop.title')} onPress={openLoopSheet} />
-          <SilenceIntervalChip />
-          <Chip
-            icon="mic-outline"
-            label={t('practice.record.title')}
-            onPress={() => setOpenSheet('practiceRecording')}
-          />
-        </View>
-      </ChipRow>
+      <ModeChips onLoop={openLoopSheet} onRecord={() => setOpenSheet('practiceRecording')} />
       {openSheet === 'loop' && <LoopSheet player={player} onClose={closeSheet} />}
       {openSheet === 'practiceRecording' && (
         <PracticeRecordingSheet hymn={detail.hymn} player={player} onClose={closeSheet} />
@@ -91,5 +79,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   startChip: { flex: 1, alignItems: 'flex-start' },
   endChip: { flex: 1, alignItems: 'flex-end' },
-  modeChips: { flexGrow: 1, flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
 });

@@ -8,7 +8,6 @@ import { useStoreUpdater } from '@/hooks/hymns/useStoreUpdater';
 import { useRate } from '@/hooks/playback/usePlayback';
 import { useChosenRecording } from '@/hooks/practice/useChosenRecording';
 import { useLocale } from '@/hooks/useLocale';
-import { showToast } from '@/lib/feedback';
 import type { HymnDetail } from '@/lib/hymns/hymnDetail';
 import { getCantorName } from '@/lib/hymns/mediaItems';
 import { PRACTICE_STORE } from '@/lib/practice/practiceStore';
@@ -87,25 +86,5 @@ export function RepeatChip() {
         onClose={() => setIsOpen(false)}
       />
     </>
-  );
-}
-
-export function SilenceIntervalChip() {
-  const { t } = useLocale();
-  const isOn = useStoredValue(PRACTICE_STORE, (data) => data.hasSilenceInterval);
-  const updatePractice = useStoreUpdater(PRACTICE_STORE);
-
-  function toggleSilenceInterval() {
-    if (!isOn) showToast(t('practice.singBack.explanation'));
-    updatePractice((data) => ({ ...data, hasSilenceInterval: !isOn }));
-  }
-
-  return (
-    <Chip
-      icon="ear-outline"
-      label={t('practice.singBack.label')}
-      isSelected={isOn}
-      onPress={toggleSilenceInterval}
-    />
   );
 }

@@ -10,7 +10,7 @@ import {
   type Vowel,
 } from './copticPhonemes';
 
-export type Script = 'latin' | 'arabic';
+type Script = 'latin' | 'arabic';
 
 // prettier-ignore
 const ARABIC_CONSONANTS: Record<Consonant, string> = {

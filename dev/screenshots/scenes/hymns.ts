@@ -32,7 +32,7 @@ export const scenes: Scene[] = [
   {
     name: 'hymns-detail-playing',
     path: '/hymns/hiteni',
-    prepare: ({ pressControl }) => pressControl(/We worship You, O Christ/),
+    prepare: ({ pressControl }) => pressControl(/Saint Mary, O Lord/),
   },
   { name: 'hymns-detail-loading', path: '/hymns/pijinmisi', network: 'stalled' },
   { name: 'hymns-detail-offline', path: '/hymns/pijinmisi', network: 'offline' },

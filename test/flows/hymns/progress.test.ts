@@ -8,7 +8,7 @@ import { setDeviceClock } from '@/test/support/clock';
 import { setStorageCapacity, storedTexts } from '@/test/support/fakes/asyncStorage';
 import { submitSignIn } from '@/test/support/fixtures/account';
 import { buildHymn, saveHymns } from '@/test/support/fixtures/hymns';
-import { goOffline, goOnline, proxy } from '@/test/support/network';
+import { goOffline, goOnline, proxy, waitForNetworkIdle } from '@/test/support/network';
 
 const SEASON_ROUTE = '/course/seasons/annual';
 
@@ -83,7 +83,7 @@ describe('a guest', () => {
   test('is told when a full phone cannot save a mark', async () => {
     await launchApp(SEASON_ROUTE);
     await findMark(false);
-    await screen.findByText('Annual');
+    await waitForNetworkIdle();
     setStorageCapacity(0);
 
     await toggleMark();
@@ -204,8 +204,10 @@ describe('a member', () => {
     await restartApp(SEASON_ROUTE);
 
     await signIn(nextMember);
+    await toggleMark('Agios');
 
-    expect(await screen.findByLabelText('0 of 2 memorised')).toBeOnTheScreen();
+    await waitForServerMark(nextMember, { memorised: true }, 'agios');
+    expect(await screen.findByLabelText('1 of 2 memorised')).toBeOnTheScreen();
     expect(await readServerMark(nextMember)).toBeUndefined();
   });
 });
