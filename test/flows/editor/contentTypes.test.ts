@@ -4,6 +4,7 @@ import { toLocalIsoDate } from '@/domain/calendar/isoDate';
 import { closeApp, launchApp, pressControl, typeText } from '@/test/support/app';
 import { createEditor, mediaOrigin, saveContent } from '@/test/support/backend';
 import { storedTexts } from '@/test/support/fakes/asyncStorage';
+import { listItems } from '@/test/support/fixtures/content';
 import { waitForNetworkIdle } from '@/test/support/network';
 
 const AUDIO_URL = `${mediaOrigin}/audio/60.mp3`;
@@ -45,7 +46,7 @@ const CASES = [
   { contentType: 'speakers', titleLabel: NAME, guestPath: SERMONS_PATH, guestControl: 'Speaker' },
   { contentType: 'topics', titleLabel: NAME, guestPath: SERMONS_PATH, guestControl: 'Topic' },
   { contentType: 'series', titleLabel: NAME, guestPath: SERMONS_PATH, guestControl: 'Series' },
-  { contentType: 'seasons', titleLabel: NAME, guestPath: '/listen?segment=hymns' },
+  { contentType: 'seasons', titleLabel: NAME, guestPath: '/seasons/[id]' },
   {
     contentType: 'hymns',
     titleLabel: TITLE,
@@ -126,8 +127,8 @@ test.each(CASES)(
       if (!itemId) await pressControl(new RegExp(title));
     }
 
-    async function openAsGuest() {
-      await launchOnNewPhone(testCase.guestPath);
+    async function openAsGuest(id) {
+      await launchOnNewPhone(testCase.guestPath.replace('[id]', id));
       if (testCase.guestControl)
         await pressControl(testCase.guestControl, testCase.guestControlRole);
     }
@@ -139,12 +140,13 @@ test.each(CASES)(
       await pressControl(option);
     }
     await saveWithTitle('First title');
-    await openAsGuest();
+const { id } = (await listItems(contentType)).find((item) => item.id !== EXISTING_CONTENT[contentType]?.id);
+    await openAsGuest(id);
     expect(await screen.findAllByText('First title')).not.toHaveLength(0);
 
     await openItem('First title');
     await saveWithTitle('Second title');
-    await openAsGuest();
+    await openAsGuest(id);
     expect(await screen.findAllByText('Second title')).not.toHaveLength(0);
 
     await openItem('Second title');
@@ -152,7 +154,7 @@ test.each(CASES)(
     await screen.findByText(/can't be undone/);
     await pressControl('Delete');
     await screen.findByText('Deleted');
-    await openAsGuest();
+    await openAsGuest(id);
     await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0));
     await waitForNetworkIdle();
     expect(screen.queryByText('Second title')).not.toBeOnTheScreen();
