@@ -2,6 +2,7 @@ import { DateCaption } from '@/components/daily/DateCaption';
 import { NextPartRow } from '@/components/daily/NextPartRow';
 import { ReaderFallback } from '@/components/daily/ReaderScreen';
 import { ServiceReader } from '@/components/daily/ServiceReader';
+import { OfflineBanner } from '@/components/ui';
 import { groupByService } from '@/domain/daily/readings';
 import { useDailyEntry } from '@/hooks/daily/useDailyEntry';
 import { useRouteDate } from '@/hooks/daily/useRouteDate';
@@ -20,7 +21,7 @@ export default function ReadingsScreen() {
       <ReaderFallback
         title={t('daily.readings')}
         query={query}
-        emptyTitle={t('daily.noReadings.title')}
+        emptyTitle={t('daily.noReadings')}
       />
     );
   }
@@ -28,7 +29,12 @@ export default function ReadingsScreen() {
     <ServiceReader
       key={index}
       service={item}
-      header={<DateCaption isoDate={isoDate} />}
+      header={
+        <>
+          <OfflineBanner query={query} />
+          <DateCaption isoDate={isoDate} />
+        </>
+      }
       footer={
         nextItem && (
           <NextPartRow title={nextItem.name || t('daily.readingsOfDay')} onPress={openNextItem} />

@@ -2,7 +2,7 @@ import { DateCaption } from '@/components/daily/DateCaption';
 import { NextPartRow } from '@/components/daily/NextPartRow';
 import { ReaderFallback, ReaderScreen } from '@/components/daily/ReaderScreen';
 import { ScreenScrollView } from '@/components/navigation';
-import { Text } from '@/components/ui';
+import { OfflineBanner, Text } from '@/components/ui';
 import { parseSynaxarium } from '@/domain/daily/synaxarium';
 import { useDailyEntry } from '@/hooks/daily/useDailyEntry';
 import { useRouteDate } from '@/hooks/daily/useRouteDate';
@@ -28,6 +28,7 @@ export default function SynaxariumScreen() {
   return (
     <ReaderScreen title={t('daily.synaxarium')}>
       <ScreenScrollView key={index}>
+        <OfflineBanner query={query} />
         <DateCaption isoDate={isoDate} />
         <Text variant="headline" align="content" role="heading">
           {item.title || t('daily.commemorationsOfDay')}

@@ -1,5 +1,11 @@
-import { useCallback, type PropsWithChildren } from 'react';
-import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { useCallback, useEffect, useRef, type PropsWithChildren } from 'react';
+import {
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollView,
+} from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -47,6 +53,12 @@ export function DailyFrame({
     [scrollOffset],
   );
 
+  // A day can be chosen from the list of feasts, which opens from far down the page.
+  const scrollViewRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0 });
+  }, [isoDate]);
+
   const header = (
     <DailyHeader
       title={formatCopticDay(day.copticDate, language)}
@@ -59,6 +71,7 @@ export function DailyFrame({
       {/* Shows while iOS pulls the content down, and keeps the header legible. */}
       <View style={[styles.overscrollFill, { backgroundColor: topColor }]} />
       <ScreenScrollView
+        ref={scrollViewRef}
         onRefresh={onRefresh}
         contentContainerStyle={[styles.content, { backgroundColor: colors.background }]}
       >

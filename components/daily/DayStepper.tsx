@@ -13,8 +13,9 @@ import { useLocale } from '@/hooks/useLocale';
 
 /** The screen margins, the two buttons and the gaps beside the date. */
 const RESERVED_WIDTH = 128;
-/** The average width of a character of the display font, as a fraction of its size. */
-const CHARACTER_WIDTH_RATIO = 0.62;
+/** The width to allow for a character of the display font, as a fraction of its size. */
+const CHARACTER_WIDTH_RATIO = 0.66;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface DayStepperProps {
   isoDate: string;
@@ -55,7 +56,8 @@ export function DayStepper({ isoDate, onSelectDate }: DayStepperProps) {
           <Text variant="secondary" color="accentForeground" align="center">
             {t('daily.yearAndDate', {
               copticYear: shapeDigits(String(copticDate.year), language),
-              date: formatDate(isoDate, 'full'),
+              weekday: formatDate(isoDate, 'weekday'),
+              date: formatDate(isoDate).replaceAll(' ', NO_BREAK_SPACE),
             })}
           </Text>
         </Touchable>

@@ -13,10 +13,12 @@ export function DayTags({ day }: { day: LiturgicalDay }) {
   const { eventIds, season, seasonWeek, fast, isFishAllowed, tune } = day;
   const weekOrdinal = seasonWeek && ORDINALS[seasonWeek - 1];
   const hasEvent = eventIds.length > 0;
+  // The annual days and Kiahk are already named by their tunes.
+  const isSeasonShown = !hasEvent && season !== 'annual' && season !== 'kiahk';
 
   const labels = [
     ...eventIds.map((eventId) => t(`calendar.events.${eventId}`)),
-    !hasEvent && season !== 'annual' && t(`calendar.seasons.${season}`),
+    isSeasonShown && t(`calendar.seasons.${season}`),
     fast && t(`calendar.fasts.${fast}`),
     !hasEvent && weekOrdinal && t(`calendar.seasonWeeks.${weekOrdinal}`),
     fast ? isFishAllowed && t('calendar.fishAllowed') : t('calendar.noFast'),

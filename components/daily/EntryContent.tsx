@@ -6,6 +6,8 @@ import type { DailyEntry } from '@/domain/daily/schemas';
 import type { DailyEntryQuery } from '@/hooks/daily/useDailyEntry';
 import { useLocale } from '@/hooks/useLocale';
 
+import { NoContentState } from './NoContentState';
+
 interface EntryContentProps {
   query: DailyEntryQuery;
   skeleton: ReactNode;
@@ -23,14 +25,7 @@ export function EntryContent({ query, skeleton, children }: EntryContentProps) {
       action={{ label: t('common.tryAgain'), onPress: query.refetch }}
     />
   );
-  const emptyState = (
-    <EmptyState
-      icon="calendar-clear-outline"
-      title={t('daily.noReadings.title')}
-      message={t('daily.noReadings.message')}
-      action={{ label: t('daily.checkAgain'), onPress: query.refetch }}
-    />
-  );
+  const emptyState = <NoContentState title={t('daily.noReadings')} onCheckAgain={query.refetch} />;
 
   return (
     <QueryContent query={query} skeleton={skeleton} unavailable={notSavedState}>

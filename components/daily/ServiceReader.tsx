@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { ScreenList } from '@/components/navigation';
 import { CardLabel, Chip, ChipRow, Text } from '@/components/ui';
 import { spacing } from '@/constants/layout';
+import { splitIntoLines } from '@/domain/daily/lines';
 import { listLabels, splitVerseNumber, type Service } from '@/domain/daily/readings';
 import type { Reading } from '@/domain/daily/schemas';
-import { splitIntoLines } from '@/domain/daily/synaxarium';
 import { useLocale } from '@/hooks/useLocale';
 
 import { ReaderScreen } from './ReaderScreen';

@@ -1,16 +1,11 @@
+import { splitIntoLines } from './lines';
+
 const TITLE_PREFIX = '# ';
 
 export interface Commemoration {
   /** Empty for text that no title precedes. */
   title: string;
   paragraphs: string[];
-}
-
-export function splitIntoLines(text: string): string[] {
-  return text
-    .split('\n')
-    .map((line) => line.trim())
-    .filter(Boolean);
 }
 
 /** Writes the `synaxarium` field of a daily entry. */

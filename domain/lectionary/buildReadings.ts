@@ -8,6 +8,7 @@ import { getChapterId, type BookRow, type LectionaryRow, type VerseRow } from '.
 
 /** With the longest Synaxarium and contemplation, an entry stays under Firestore's 1 MiB. */
 const MAX_READINGS_BYTES = 600_000;
+const MIN_PRESENT_FRACTION = 1 / 3;
 
 /** A row of the lectionary whose books have been looked up. */
 export interface ResolvedRow extends LectionaryRow {
@@ -45,8 +46,8 @@ export function listChapterIds(rows: ResolvedRow[]): string[] {
 }
 
 /**
- * A translation may omit a verse, so a few absent ones are accepted. If most are absent, the
- * reference follows another numbering and the rest would be the wrong text.
+ * A translation may omit a verse and a reference may run past its chapter. If far more verses are
+ * absent than present, the reference follows another numbering and the rest is the wrong text.
  */
 function selectVerses(bookId: number, ranges: VerseRange[], chapters: Chapters): VerseRow[] {
   const verses: VerseRow[] = [];
@@ -60,7 +61,7 @@ function selectVerses(bookId: number, ranges: VerseRange[], chapters: Chapters):
     verses.push(...chapterVerses.filter(({ index }) => index >= firstVerse && index <= lastVerse));
     expectedCount += Math.max(1, lastVerse - firstVerse + 1);
   }
-  return verses.length >= expectedCount / 2 ? verses : [];
+  return verses.length >= expectedCount * MIN_PRESENT_FRACTION ? verses : [];
 }
 
 /** One excerpt, or several when the Bible has only some of the row's passages. */

@@ -6,7 +6,7 @@ import type { CsvRow } from '../csv/readCsvTable';
 import { MAX_READING_COUNT } from '../daily/schemas';
 import { toAsciiDigits } from '../digits';
 import { languageSchema, type Language } from '../fields';
-import { detectTextDirection, getLanguageDirection, getOtherLanguage } from '../localization';
+import { detectTextDirection, getLanguageDirection } from '../localization';
 import { MAX_CHAPTER } from './reference';
 import {
   bookRowSchema,
@@ -64,10 +64,8 @@ function parseCell<Value>(cells: Cells, columnName: string, schema: z.ZodType<Va
 
 /** Both Bibles have the same columns, so only the script shows that the wrong one was chosen. */
 function createBibleFormat(language: Language): FileFormat {
-  const otherDirection = getLanguageDirection(getOtherLanguage(language));
-  const textCell = verseRowSchema.shape.text.refine(
-    (text) => detectTextDirection(text) !== otherDirection,
-  );
+  const isInScript = (word: string) => detectTextDirection(word) === getLanguageDirection(language);
+  const textCell = verseRowSchema.shape.text.refine((text) => text.split(' ').some(isInScript));
   return {
     columnNames: ['book_id', 'chapter', 'verse', 'text'],
     parseDocumentId: (cells) =>

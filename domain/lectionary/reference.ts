@@ -11,7 +11,7 @@ export interface VerseRange {
 /** The part of a reference between two semicolons, such as `Psalms 65:11,12`. */
 export interface Passage {
   bookName: string;
-  /** The chapters and verses as they were written, without spaces. */
+  /** The chapters and verses without spaces, and with a range such as `4-4` written as `4`. */
   locator: string;
   ranges: VerseRange[];
 }
@@ -21,6 +21,7 @@ export const MAX_CHAPTER = 151;
 const PASSAGE = /^(?:(\d?\s*[^\d\s:,-]\D*))?(\d[\d:,\s-]*(?:end)?)$/i;
 const CHAPTERS = /^(\d+)(?:-(\d+))?$/;
 const VERSES = /^(?:(\d+):)?(\d+)(?:-(?:(\d+):)?(\d+|end))?$/;
+const SINGLE_VERSE_RANGE = /\b(\d+)-\1(?![\d:])/g;
 
 interface Span {
   firstChapter: number;
@@ -86,7 +87,10 @@ export function parseReference(reference: string): Passage[] | undefined {
   for (const part of text.split(/[;؛]/)) {
     const [, writtenName, writtenLocator = ''] = PASSAGE.exec(part.trim()) ?? [];
     const bookName = writtenName?.trim() ?? passages.at(-1)?.bookName;
-    const locator = writtenLocator.replace(/\s/g, '').toLowerCase();
+    const locator = writtenLocator
+      .replace(/\s/g, '')
+      .replace(SINGLE_VERSE_RANGE, '$1')
+      .toLowerCase();
     const ranges = parseLocator(locator);
     if (!bookName || !ranges) return undefined;
     passages.push({ bookName, locator, ranges });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp } from '@/test/support/app';
+import { launchApp, pressControl } from '@/test/support/app';
 import { setDeviceClock } from '@/test/support/clock';
+import { pickDateTime } from '@/test/support/fakes/dateTimePicker';
 import { goOffline } from '@/test/support/network';
 
 beforeEach(async () => {
@@ -20,4 +21,13 @@ test('a fresh install without a network shows the Coptic date, fast, tune and ne
   for (const text of ['12 Amshir', 'Friday fast', 'Annual tune', 'Jonah’s Fast']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+test('a fresh install without a network shows the feast of a picked day', async () => {
+  await pressControl('12 Amshir');
+
+  await pickDateTime('2028-01-07');
+
+  expect(await screen.findByText('28 Kiahk')).toBeOnTheScreen();
+  expect(screen.getByText('Feast of the Nativity')).toBeOnTheScreen();
 });

@@ -59,6 +59,12 @@ export const scenes: Scene[] = [
   { name: 'daily-offline', path: '/?date=2025-12-16', network: 'offline' },
   { name: 'daily-readings', path: '/daily/readings?index=2' },
   {
+    name: 'daily-readings-gospel',
+    path: '/daily/readings?index=2',
+    prepare: ({ page, language }) =>
+      page.getByRole('button', { name: translateTerm('Gospel', language), exact: true }).click(),
+  },
+  {
     name: 'daily-readings-missing-passage',
     path: `/daily/readings?date=${missingPassageDate}&index=1`,
   },
@@ -70,5 +76,6 @@ export const scenes: Scene[] = [
     path: '/daily/synaxarium',
     prepare: ({ t, pressControl }) => pressControl(t('settings.readingSize')),
   },
+  { name: 'daily-synaxarium-empty', path: '/daily/synaxarium?date=2026-05-05' },
   { name: 'daily-feasts', path: '/daily/feasts' },
 ];

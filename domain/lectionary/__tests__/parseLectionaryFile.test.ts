@@ -52,3 +52,7 @@ test('an English verse is refused in the Arabic Bible', () => {
 
   expect(refusals).toMatchObject([{ reason: 'invalid', field: 'text' }]);
 });
+
+test('an Arabic verse that starts with an English note is accepted', () => {
+  expect(parseLines('bible-ar', '41,16,9,(note) وبعدما قام').refusals).toEqual([]);
+});

@@ -52,6 +52,14 @@ test('a book is named once for consecutive passages', () => {
   );
 });
 
+test.each([
+  ['Psalms 27:4-4', 'Psalms 27:4'],
+  ['Psalms 27:4-41', 'Psalms 27:4-41'],
+  ['John 1:2-2:5', 'John 1:2-2:5'],
+])('"%s" is shown as "%s"', (reference, expectedText) => {
+  expect(formatReference(parseReference(reference), 'en')).toBe(expectedText);
+});
+
 describe('findBook', () => {
   const books = ['John', '1 John', 'Jonah', 'Philemon', 'Philippians', '1 Kings'].map((nameEn) => ({
     nameEn,
