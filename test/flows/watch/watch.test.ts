@@ -14,8 +14,13 @@ import {
   setVideoSource,
 } from '@/test/support/fakes/video';
 import { buildStation } from '@/test/support/fixtures/radio';
-import { buildChannel, buildMovie, buildMovies } from '@/test/support/fixtures/watch';
-import { getTraffic, goOffline, goOnline } from '@/test/support/network';
+import {
+  buildChannel,
+  buildMovie,
+  buildMovies,
+  mockGridRowHeight,
+} from '@/test/support/fixtures/watch';
+import { getTraffic, goOffline, goOnline, waitForNetworkIdle } from '@/test/support/network';
 
 const channel = buildChannel();
 const movie = buildMovie();
@@ -167,6 +172,8 @@ describe('TV', () => {
 });
 
 describe('the movie grid', () => {
+  beforeAll(mockGridRowHeight);
+
   test('shows only the movies of the chosen category', async () => {
     const joseph = buildMovie({ id: 'joseph', title: 'Joseph', category: 'oldTestament' });
     await saveContent('movies', [movie, joseph]);
@@ -185,6 +192,7 @@ describe('the movie grid', () => {
     await launchApp('/watch?segment=movies');
 
     await screen.findByText('Movie 0001');
+    await waitForNetworkIdle();
     expect(getTraffic().readCount - readCount).toBe(30);
   });
 });
