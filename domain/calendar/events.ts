@@ -2,7 +2,7 @@ import { isFixedDay, isMovableDay, type ChurchDate, type MovableDay } from './ch
 import { MONTHS } from './copticDate';
 
 /** `majorFeast` and `minorFeast` are the fourteen feasts of the Lord. */
-export type EventKind = 'majorFeast' | 'minorFeast' | 'feast' | 'fast' | 'holyDay';
+type EventKind = 'majorFeast' | 'minorFeast' | 'feast' | 'fast' | 'holyDay';
 
 interface EventRule {
   kind: EventKind;

@@ -11,7 +11,7 @@ const GENERATED_PARTS = {
 } satisfies Record<string, (entry: DailyEntry) => Partial<DailyEntry>>;
 
 /** The hash of each part as the fill last wrote it, by the part's name. */
-export type PartHashes = Record<string, string>;
+type PartHashes = Record<string, string>;
 
 function hashPart(part: Partial<DailyEntry>): string {
   return createHash('sha256').update(JSON.stringify(part)).digest('base64url');
