@@ -3,7 +3,6 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentProps } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { FONT_SOURCES } from './constants/fonts';
 import { DownloadsProvider } from './contexts/DownloadsContext';
@@ -40,11 +39,9 @@ export function AppRoot({ services, routes, location }: AppRootProps) {
                 <PlaybackProvider>
                   <OutboxProvider>
                     <GestureHandlerRootView>
-                      <KeyboardProvider>
-                        {(areFontsLoaded || fontError) && (
-                          <ExpoRoot context={routes} location={location} />
-                        )}
-                      </KeyboardProvider>
+                      {(areFontsLoaded || fontError) && (
+                        <ExpoRoot context={routes} location={location} />
+                      )}
                     </GestureHandlerRootView>
                   </OutboxProvider>
                 </PlaybackProvider>

@@ -1,8 +1,8 @@
 import { readFile, stat } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
+import { gunzipSync } from 'node:zlib';
 
-import { assertFileSize } from '@/domain/csv/csvFileError';
-import { unpackCsvFile } from '@/domain/csv/unpackCsvFile';
+import { assertFileSize, MAX_FILE_BYTES } from '@/domain/csv/csvFileError';
 import { parseImportFile } from '@/domain/imports/parseImportFile';
 import { LECTIONARY_FILE_TYPES } from '@/domain/lectionary/sources';
 import { getAdminClients } from '@/functions/src/serverContext';
@@ -15,7 +15,8 @@ const USAGE = 'Usage: npm run import:content -- CONTENT_TYPE CSV_PATH [--dry-run
 
 async function readCsvFile(csvPath: string): Promise<Uint8Array> {
   assertFileSize((await stat(csvPath)).size);
-  return unpackCsvFile(csvPath, await readFile(csvPath));
+  const bytes = await readFile(csvPath);
+  return csvPath.endsWith('.gz') ? gunzipSync(bytes, { maxOutputLength: MAX_FILE_BYTES }) : bytes;
 }
 
 void runScript(async () => {

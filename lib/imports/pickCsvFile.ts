@@ -2,7 +2,6 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
 import { assertFileSize } from '@/domain/csv/csvFileError';
-import { unpackCsvFile } from '@/domain/csv/unpackCsvFile';
 
 /** Resolves to `undefined` when the user cancels. Throws `CsvFileError` for an oversized file. */
 export async function pickCsvFile(): Promise<{ name: string; bytes: Uint8Array } | undefined> {
@@ -15,6 +14,6 @@ export async function pickCsvFile(): Promise<{ name: string; bytes: Uint8Array }
   assertFileSize(file.size);
   return {
     name: asset.name,
-    bytes: unpackCsvFile(asset.name, new Uint8Array(await file.arrayBuffer())),
+    bytes: new Uint8Array(await file.arrayBuffer()),
   };
 }

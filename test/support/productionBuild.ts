@@ -11,8 +11,18 @@ export function createTemporaryDirectory() {
 
 /** Runs a build tool without Jest's variables, which would change what it builds. */
 export function runTool(program, args, cwd = ROOT_DIRECTORY) {
-  const { NODE_ENV, JEST_WORKER_ID, EXPO_PUBLIC_USE_RN_FETCH, ...variables } = process.env;
-  const env = { ...variables, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  const jestVariables = {
+    NODE_ENV: undefined,
+    JEST_WORKER_ID: undefined,
+    EXPO_PUBLIC_USE_RN_FETCH: undefined,
+  };
+  const env = {
+    ...process.env,
+    ...jestVariables,
+    CI: '1',
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+  };
   return execFileSync(program, args, { cwd, env, encoding: 'utf8', stdio: 'pipe' });
 }
 

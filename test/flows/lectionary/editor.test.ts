@@ -1,5 +1,3 @@
-import { gzipSync } from 'node:zlib';
-
 import { screen } from '@testing-library/react-native';
 
 import { toLocalIsoDate } from '@/domain/calendar/isoDate';
@@ -24,7 +22,7 @@ async function launchAsEditor() {
 
 async function chooseLectionaryFile(lines) {
   await pressControl(/^Lectionary/);
-  setPickedDocument('lectionary.csv.gz', gzipSync(buildLectionaryCsv('lectionary', lines)));
+  setPickedDocument('lectionary.csv', buildLectionaryCsv('lectionary', lines));
   await pressControl('Choose a CSV file');
 }
 
