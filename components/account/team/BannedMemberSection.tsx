@@ -1,4 +1,12 @@
-import { Button, ListGroup, ListItem, QueryContent, Section, SkeletonRows } from '@/components/ui';
+import {
+  Button,
+  IconButton,
+  ListGroup,
+  ListItem,
+  QueryContent,
+  Section,
+  SkeletonRows,
+} from '@/components/ui';
 import type { User } from '@/domain/account/user';
 import { useBannedMembers, useUnbanMember } from '@/hooks/account/useTeam';
 import { useLocale } from '@/hooks/useLocale';
@@ -29,11 +37,12 @@ function BannedMemberRow({ member }: { member: User }) {
       }
       action={
         !member.deletionRequestedAt && (
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('account.team.banned.unban')}
+          <IconButton
+            icon="lock-open-outline"
+            variant="tinted"
+            label={t('account.team.banned.unban', { name })}
             isBusy={unban.isPending}
+            disabled={unban.isPending}
             onPress={confirmUnban}
           />
         )

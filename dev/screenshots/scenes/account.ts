@@ -47,6 +47,11 @@ export const scenes: Scene[] = [
       await page.getByText(t('account.signOut.unsentTitle')).waitFor();
     },
   },
+  {
+    name: 'account-sign-in-prompt',
+    path: '/community',
+    prepare: ({ pressControl, t }) => pressControl(t('reports.sendNews')),
+  },
   { name: 'account-sign-in', path: SIGN_IN_PATH },
   {
     name: 'account-sign-in-error',

@@ -98,7 +98,7 @@ describe('the team screen', () => {
     await createMember({ bannedAt: new Date() });
     await openTeamScreen();
 
-    await pressControl('Lift ban');
+    await pressControl('Unban Mariam');
     await pressControl('Lift the ban');
 
     expect(await screen.findByText('Nobody is banned')).toBeOnTheScreen();
