@@ -1,13 +1,10 @@
 import { createContext, useLayoutEffect, useMemo, type PropsWithChildren } from 'react';
-import { useStore } from 'zustand';
 
 import type { Language } from '@/domain/fields';
 import { getLanguageDirection, type Direction } from '@/domain/localization';
-import { showToast } from '@/lib/feedback';
 import { i18n } from '@/lib/i18n';
 import { PREFERENCES_STORE, resolveLanguage, type Preferences } from '@/lib/preferences';
-
-import { usePersistedStore } from './StorageContext';
+import { useStoredValue, useStoreUpdater } from './StorageContext';
 import { useRequiredContext } from './useRequiredContext';
 
 interface PreferencesValue extends Preferences {
@@ -19,8 +16,8 @@ interface PreferencesValue extends Preferences {
 const PreferencesContext = createContext<PreferencesValue | undefined>(undefined);
 
 export function PreferencesProvider({ children }: PropsWithChildren) {
-  const store = usePersistedStore(PREFERENCES_STORE);
-  const preferences = useStore(store);
+  const preferences = useStoredValue(PREFERENCES_STORE, (state) => state);
+  const updateStore = useStoreUpdater(PREFERENCES_STORE);
 
   const value = useMemo<PreferencesValue>(() => {
     const language = resolveLanguage(preferences);
@@ -28,13 +25,9 @@ export function PreferencesProvider({ children }: PropsWithChildren) {
       ...preferences,
       language,
       direction: getLanguageDirection(language),
-      updatePreferences: (changes) => {
-        store
-          .updateState((state) => ({ ...state, ...changes }))
-          .catch(() => showToast(i18n.t('common.storageFull')));
-      },
+      updatePreferences: (changes) => updateStore((state) => ({ ...state, ...changes })),
     };
-  }, [preferences, store]);
+  }, [preferences, updateStore]);
 
   useLayoutEffect(() => {
     void i18n.changeLanguage(value.language);

@@ -1,13 +1,13 @@
-import { createContext, useEffect, useState, type PropsWithChildren } from 'react';
+import { createContext, useCallback, useEffect, useState, type PropsWithChildren } from 'react';
 import { useStore } from 'zustand';
 
+import { showStorageFullToast } from '@/lib/feedback';
 import {
   DeviceStorage,
   openDeviceStorage,
   type PersistedStore,
   type StoreDefinition,
 } from '@/lib/storage/deviceStorage';
-
 import { useRequiredContext } from './useRequiredContext';
 
 const StorageContext = createContext<DeviceStorage | undefined>(undefined);
@@ -42,4 +42,13 @@ export function useStoredValue<State, Value>(
   select: (state: State) => Value,
 ): Value {
   return useStore(usePersistedStore(definition), select);
+}
+
+/** Returns a function that updates the store and tells the user if the phone cannot save it. */
+export function useStoreUpdater<State>(definition: StoreDefinition<State>) {
+  const store = usePersistedStore(definition);
+  return useCallback(
+    (update: (state: State) => State) => void store.updateState(update).catch(showStorageFullToast),
+    [store],
+  );
 }

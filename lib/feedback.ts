@@ -2,6 +2,8 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
+import { i18n } from './i18n';
+
 interface Confirmation {
   title: string;
   message?: string;
@@ -21,6 +23,10 @@ export const feedbackStore = createStore<FeedbackState>(() => ({}));
 export function showToast(message: string): void {
   feedbackStore.setState({ toast: { message } });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showStorageFullToast(): void {
+  showToast(i18n.t('common.storageFull'));
 }
 
 /** Asks in a sheet. Resolves to `false` when the sheet is dismissed. */

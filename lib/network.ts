@@ -19,6 +19,11 @@ export function assertOnline(): void {
   if (!networkStore.getState().isOnline) throw new OfflineError('NetInfo reports no connection');
 }
 
+/** Whether the phone has come online, or has moved between Wi-Fi and mobile data. */
+export function hasNewLink(current: NetworkState, previous: NetworkState): boolean {
+  return current.isOnline && (!previous.isOnline || previous.isWifi !== current.isWifi);
+}
+
 /** Keeps `networkStore`, TanStack Query and Firestore in step with NetInfo until it is stopped. */
 export function monitorNetwork(firestore: Firestore): () => void {
   // NetInfo otherwise probes a Google host on iOS.
@@ -28,11 +33,10 @@ export function monitorNetwork(firestore: Firestore): () => void {
   return NetInfo.addEventListener(({ isConnected, type }) => {
     const isOnline = isConnected !== false;
     const isWifi = isOnline && (type === 'wifi' || type === 'ethernet');
-    const hasNewLink = previous && isOnline && (!previous.isOnline || previous.isWifi !== isWifi);
-    previous = { isOnline, isWifi };
-
-    if (hasNewLink) void restartConnection(firestore);
-    networkStore.setState(previous);
+    const current = { isOnline, isWifi };
+    if (previous && hasNewLink(current, previous)) void restartConnection(firestore);
+    previous = current;
+    networkStore.setState(current);
     onlineManager.setOnline(isOnline);
   });
 }

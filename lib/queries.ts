@@ -1,8 +1,16 @@
-import { focusManager, QueryClient, queryOptions, type QueryKey } from '@tanstack/react-query';
+import {
+  focusManager,
+  QueryClient,
+  queryOptions,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { Firestore } from 'firebase/firestore';
 import { AppState } from 'react-native';
 import type * as z from 'zod';
 
+import { idSchema } from '@/domain/fields';
+import { fetchDocument } from '@/lib/firebase/reads';
 import type { QueryCache } from './storage/queryCache';
 
 export const STALE_TIME_MS = 10 * 60_000;
@@ -35,6 +43,13 @@ export function monitorAppFocus(): () => void {
   return () => subscription.remove();
 }
 
+/** Whether `query` is loading and has not failed yet. Optional content shows a skeleton only then. */
+export function isFirstAttempt(
+  query: Pick<UseQueryResult, 'isLoading' | 'failureCount' | 'isFetched'>,
+): boolean {
+  return query.isLoading && query.failureCount === 0 && !query.isFetched;
+}
+
 export interface CachedQueryDefinition<Result> {
   queryKey: QueryKey;
   /** Parses the saved copy. */
@@ -42,6 +57,22 @@ export interface CachedQueryDefinition<Result> {
   fetchResult(firestore: Firestore): Promise<Result>;
   staleTime?: number;
   enabled?: boolean;
+}
+
+/** One public document. The result is `null` when it does not exist; `id` may come from a link. */
+export function defineDocumentQuery<Item>(
+  collectionName: string,
+  id: string,
+  schema: z.ZodType<Item>,
+): CachedQueryDefinition<Item | null> {
+  return {
+    queryKey: [collectionName, 'document', id],
+    schema: schema.nullable(),
+    fetchResult: async (firestore) =>
+      idSchema.safeParse(id).success
+        ? fetchDocument(firestore, `${collectionName}/${id}`, schema)
+        : null,
+  };
 }
 
 /** TanStack options for a query that starts from its saved copy and saves each new result. */

@@ -1,5 +1,3 @@
-import { router, useLocalSearchParams } from 'expo-router';
-
 import { HymnEncyclopedia } from '@/components/hymns/HymnEncyclopedia';
 import { TabScreen } from '@/components/navigation';
 import { StationList } from '@/components/radio/StationList';
@@ -7,6 +5,7 @@ import { SavedLibrary } from '@/components/saved/SavedLibrary';
 import { SermonBrowser } from '@/components/sermons/SermonBrowser';
 import { SegmentedControl } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
+import { useRouteChoice } from '@/hooks/useRouteChoice';
 
 export { ScreenErrorBoundary as ErrorBoundary } from '@/components/navigation';
 
@@ -14,8 +13,7 @@ const SEGMENTS = ['radio', 'sermons', 'hymns', 'saved'] as const;
 
 export default function ListenScreen() {
   const { t } = useLocale();
-  const params = useLocalSearchParams<{ segment?: string }>();
-  const segment = SEGMENTS.find((value) => value === params.segment) ?? 'radio';
+  const [segment, setSegment] = useRouteChoice('segment', SEGMENTS);
 
   return (
     <TabScreen
@@ -25,7 +23,7 @@ export default function ListenScreen() {
         <SegmentedControl
           options={SEGMENTS.map((value) => ({ value, label: t(`navigation.listen.${value}`) }))}
           value={segment}
-          onChange={(value) => router.setParams({ segment: value })}
+          onChange={setSegment}
         />
       }
     >

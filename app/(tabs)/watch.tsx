@@ -1,10 +1,9 @@
-import { router, useLocalSearchParams } from 'expo-router';
-
 import { TabScreen } from '@/components/navigation';
 import { SegmentedControl } from '@/components/ui';
 import { ChannelGrid } from '@/components/watch/ChannelGrid';
 import { MovieGrid } from '@/components/watch/MovieGrid';
 import { useLocale } from '@/hooks/useLocale';
+import { useRouteChoice } from '@/hooks/useRouteChoice';
 
 export { ScreenErrorBoundary as ErrorBoundary } from '@/components/navigation';
 
@@ -12,8 +11,7 @@ const SEGMENTS = ['tv', 'movies'] as const;
 
 export default function WatchScreen() {
   const { t } = useLocale();
-  const params = useLocalSearchParams<{ segment?: string }>();
-  const segment = SEGMENTS.find((value) => value === params.segment) ?? 'tv';
+  const [segment, setSegment] = useRouteChoice('segment', SEGMENTS);
 
   return (
     <TabScreen
@@ -23,7 +21,7 @@ export default function WatchScreen() {
         <SegmentedControl
           options={SEGMENTS.map((value) => ({ value, label: t(`watch.segments.${value}`) }))}
           value={segment}
-          onChange={(value) => router.setParams({ segment: value })}
+          onChange={setSegment}
         />
       }
     >

@@ -1,4 +1,3 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { IntroCard } from '@/components/account/IntroCard';
@@ -9,12 +8,13 @@ import { ScreenScrollView, StackScreen } from '@/components/navigation';
 import { OfflineBanner, SegmentedControl } from '@/components/ui';
 import { spacing } from '@/constants/layout';
 import { useLocale } from '@/hooks/useLocale';
+import { useRouteChoice } from '@/hooks/useRouteChoice';
 
 const MODES = ['signIn', 'signUp'] as const;
 
 export default function SignInScreen() {
   const { t } = useLocale();
-  const mode = useLocalSearchParams().mode === 'signUp' ? 'signUp' : 'signIn';
+  const [mode, setMode] = useRouteChoice('mode', MODES);
   useReturnAfterSignIn();
 
   return (
@@ -25,7 +25,7 @@ export default function SignInScreen() {
         <SegmentedControl
           options={MODES.map((value) => ({ value, label: t(`account.${value}.tab`) }))}
           value={mode}
-          onChange={(value) => router.setParams({ mode: value })}
+          onChange={setMode}
         />
         {/* Both forms stay mounted, so that switching between them loses no text. */}
         <View style={mode === 'signIn' ? styles.form : styles.hidden}>

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { MissingItemScreen } from '@/components/navigation';
 import { Skeleton } from '@/components/ui';
 import { FullScreenVideo } from '@/components/video/FullScreenVideo';
-import { MissingItemScreen } from '@/components/watch/MissingItemScreen';
 import { radius } from '@/constants/layout';
 import { getLocalizedName } from '@/domain/localization';
 import { useLocale } from '@/hooks/useLocale';

@@ -1,5 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-
 import { ImportActions } from '@/components/imports/ImportActions';
 import { ImportSummary } from '@/components/imports/ImportSummary';
 import { FileDescription } from '@/components/lectionary/FileDescription';
@@ -7,11 +5,11 @@ import { ScreenFooter, StackScreen } from '@/components/navigation';
 import { LECTIONARY_FILE_TYPES } from '@/domain/lectionary/sources';
 import { useLectionaryImport } from '@/hooks/lectionary/useLectionaryImport';
 import { useLocale } from '@/hooks/useLocale';
+import { useRouteChoice } from '@/hooks/useRouteChoice';
 
 export default function LectionaryImportScreen() {
   const { t } = useLocale();
-  const params = useLocalSearchParams();
-  const fileType = LECTIONARY_FILE_TYPES.find((type) => type === params.fileType) ?? 'books';
+  const [fileType] = useRouteChoice('fileType', LECTIONARY_FILE_TYPES);
   const csvImport = useLectionaryImport(fileType);
 
   const footer = (

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { HymnFallback } from '@/components/hymns/HymnFallback';
+import { MissingHymn } from '@/components/hymns/MissingHymn';
 import { HymnReader } from '@/components/hymns/HymnReader';
 import { StackScreen } from '@/components/navigation';
 import { SaveOfflineButton } from '@/components/practice/SaveOfflineButton';
@@ -16,7 +16,7 @@ export default function HymnScreen() {
   if (!query.data) {
     return (
       <StackScreen title={t('hymns.encyclopedia')}>
-        <HymnFallback query={query} />
+        <MissingHymn query={query} />
       </StackScreen>
     );
   }

@@ -1,9 +1,10 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 
-import { StackScreen } from '@/components/navigation';
-import { ArticleContent } from '@/components/news/ArticleContent';
+import { MissingItemScreen, ScreenScrollView, StackScreen } from '@/components/navigation';
+import { Article, ArticleSkeleton } from '@/components/news/Article';
 import { ShareArticleButton } from '@/components/news/ShareArticleButton';
 import { ReadingSizeButton } from '@/components/settings/ReadingSizeButton';
+import { OfflineBanner } from '@/components/ui';
 import { newsItemSchema } from '@/domain/news/schemas';
 import { useCachedDocument } from '@/hooks/useCachedQuery';
 import { useLocale } from '@/hooks/useLocale';
@@ -12,17 +13,41 @@ export default function ArticleScreen() {
   const { t } = useLocale();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useCachedDocument('newsItems', id, newsItemSchema);
-  if (query.data?.source === 'report') return <Redirect href={`/reports/${id}`} />;
+  const item = query.data;
+  if (!item) {
+    return (
+      <MissingItemScreen
+        title={t('news.title')}
+        query={query}
+        skeleton={<ArticleSkeleton />}
+        notFound={{
+          icon: 'newspaper-outline',
+          title: t('news.article.missing.title'),
+          message: t('news.article.missing.message'),
+          action: {
+            label: t('news.article.missing.action'),
+            onPress: () => router.dismissTo('/news'),
+          },
+        }}
+      />
+    );
+  }
+  if (item.source === 'report') return <Redirect href={`/reports/${id}`} />;
 
-  const actions = query.data && (
-    <>
-      <ReadingSizeButton />
-      <ShareArticleButton item={query.data} />
-    </>
-  );
   return (
-    <StackScreen title={t('news.title')} actions={actions}>
-      <ArticleContent query={query} />
+    <StackScreen
+      title={t('news.title')}
+      actions={
+        <>
+          <ReadingSizeButton />
+          <ShareArticleButton item={item} />
+        </>
+      }
+    >
+      <ScreenScrollView onRefresh={query.refetch}>
+        <OfflineBanner query={query} />
+        <Article item={item} />
+      </ScreenScrollView>
     </StackScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { MemberContent } from '@/components/account/MemberContent';
+import { GuestContent } from '@/components/account/MemberContent';
 import { StackScreen } from '@/components/navigation';
 import { ReportComposer } from '@/components/reports/composer/ReportComposer';
 import { useSession } from '@/contexts/SessionContext';
@@ -14,7 +14,7 @@ export default function NewReportScreen() {
   if (userId) return <ReportComposer key={userId} userId={userId} draftId={draftId} />;
   return (
     <StackScreen title={t('reports.composer.title')}>
-      <MemberContent message={t('reports.composer.signIn')}>{() => null}</MemberContent>
+      <GuestContent message={t('reports.composer.signIn')} />
     </StackScreen>
   );
 }

@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { StackScreen } from '@/components/navigation';
+import { MissingItemScreen, StackScreen } from '@/components/navigation';
 import { StationDetail, StationDetailSkeleton } from '@/components/radio/StationDetail';
-import { MissingItemScreen } from '@/components/watch/MissingItemScreen';
 import { getLocalizedName } from '@/domain/localization';
 import { useItemStatus } from '@/hooks/playback/usePlayback';
 import { useStations } from '@/hooks/radio/useStations';

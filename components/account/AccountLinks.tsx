@@ -15,19 +15,19 @@ export function AccountLinks() {
           {isEditor && (
             <ListItem
               icon="ribbon-outline"
-              title={t('account.hub.editorArea')}
+              title={t('editor.title')}
               subtitle={t('account.hub.editorAreaSubtitle')}
               onPress={() => router.push('/editor')}
             />
           )}
           <ListItem
             icon="megaphone-outline"
-            title={t('account.hub.myReports')}
+            title={t('reports.mine.title')}
             onPress={() => router.push('/reports/mine')}
           />
           <ListItem
             icon="person-remove-outline"
-            title={t('account.hub.blockedMembers')}
+            title={t('moderation.blocked.title')}
             onPress={() => router.push('/blocked-members')}
           />
         </ListGroup>

@@ -2,12 +2,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PatternedGradient } from '@/components/brand';
-import { IconButton, Sheet, Tag, Text } from '@/components/ui';
+import { IconButton, Sheet, Tag, TagRow, Text } from '@/components/ui';
 import { radius, spacing } from '@/constants/layout';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useLocale } from '@/hooks/useLocale';
 import type { MemberSession } from '@/lib/account/session';
-
 import { Avatar } from './Avatar';
 import { RenameForm } from './RenameForm';
 
@@ -38,12 +37,12 @@ export function ProfileCard({ member }: { member: MemberSession }) {
           {member.email}
         </Text>
       </View>
-      <View style={styles.tags}>
+      <TagRow>
         {member.isEditor && (
           <Tag icon="ribbon-outline" color="accentForeground" label={t('account.editor')} />
         )}
         <Tag label={t('account.hub.memberSince', { date: formatDate(createdAt) })} />
-      </View>
+      </TagRow>
       <Sheet
         isOpen={isRenaming}
         title={t('account.rename.title')}
@@ -59,5 +58,4 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg, borderRadius: radius.lg },
   topRow: { flexDirection: 'row', justifyContent: 'space-between' },
   avatarBorder: { padding: 2, borderWidth: 1.5, borderRadius: radius.full },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

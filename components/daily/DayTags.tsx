@@ -1,7 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Tag } from '@/components/ui';
-import { spacing } from '@/constants/layout';
+import { Tag, TagRow } from '@/components/ui';
 import type { LiturgicalDay } from '@/domain/calendar/liturgicalDay';
 import { useLocale } from '@/hooks/useLocale';
 
@@ -26,15 +25,15 @@ export function DayTags({ day }: { day: LiturgicalDay }) {
   ].filter((label) => typeof label === 'string');
 
   return (
-    <View style={styles.row}>
+    <TagRow style={styles.row}>
       {/* A fast has the same name as its season and its first day. */}
       {[...new Set(labels)].map((label) => (
         <Tag key={label} label={label} />
       ))}
-    </View>
+    </TagRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
+  row: { justifyContent: 'center' },
 });

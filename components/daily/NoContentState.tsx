@@ -9,7 +9,7 @@ export function NoContentState({ title, onCheckAgain }: { title: string; onCheck
       icon="calendar-clear-outline"
       title={title}
       message={t('daily.notAdded')}
-      action={{ label: t('daily.checkAgain'), onPress: onCheckAgain }}
+      action={{ label: t('common.checkAgain'), onPress: onCheckAgain }}
     />
   );
 }

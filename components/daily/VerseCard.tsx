@@ -1,11 +1,10 @@
-import { Share, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, CardLabel, IconButton, Text } from '@/components/ui';
 import { spacing } from '@/constants/layout';
 import type { DailyEntry } from '@/domain/daily/schemas';
 import { useLocale } from '@/hooks/useLocale';
-import { showToast } from '@/lib/feedback';
-
+import { shareContent } from '@/lib/share';
 import { Contemplation } from './Contemplation';
 import { CARD_OVERLAP } from './DailyFrame';
 
@@ -17,7 +16,7 @@ export function VerseCard({ entry }: { entry: DailyEntry }) {
 
   function shareVerse() {
     const message = `${verseText}\n${verseRef}`.trim();
-    Share.share({ message }).catch(() => showToast(t('common.unexpectedError')));
+    shareContent({ message });
   }
 
   return (

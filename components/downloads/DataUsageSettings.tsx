@@ -1,23 +1,19 @@
 import { router } from 'expo-router';
-import { useStore } from 'zustand';
 
 import { ListGroup, ListItem, Section, SwitchItem } from '@/components/ui';
-import { usePersistedStore, useStoredValue } from '@/contexts/StorageContext';
+import { useStoredValue, useStoreUpdater } from '@/contexts/StorageContext';
 import { useLocale } from '@/hooks/useLocale';
 import { DATA_USAGE_STORE, type DataUsage } from '@/lib/downloads/dataUsage';
 import { DOWNLOADS_STORE, sumByteCounts } from '@/lib/downloads/downloadRecords';
-import { showToast } from '@/lib/feedback';
 
 export function DataUsageSettings() {
   const { t, formatFileSize } = useLocale();
-  const store = usePersistedStore(DATA_USAGE_STORE);
-  const usage = useStore(store);
+  const usage = useStoredValue(DATA_USAGE_STORE, (state) => state);
+  const updateStore = useStoreUpdater(DATA_USAGE_STORE);
   const usedByteCount = useStoredValue(DOWNLOADS_STORE, sumByteCounts);
 
   function updateUsage(changes: Partial<DataUsage>) {
-    store
-      .updateState((state) => ({ ...state, ...changes }))
-      .catch(() => showToast(t('common.storageFull')));
+    updateStore((state) => ({ ...state, ...changes }));
   }
 
   return (

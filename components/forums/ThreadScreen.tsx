@@ -1,20 +1,15 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 
-import { ScreenScrollView, StackScreen } from '@/components/navigation';
+import { MissingItemScreen } from '@/components/navigation';
 import {
   Banner,
   Card,
-  EmptyState,
   IconButton,
-  OfflineBanner,
-  QueryContent,
   Skeleton,
   SkeletonRows,
   SkeletonText,
   Text,
 } from '@/components/ui';
-import { spacing } from '@/constants/layout';
 import { useSession } from '@/contexts/SessionContext';
 import type { Thread } from '@/domain/forums/schemas';
 import { getLocalizedTitle } from '@/domain/localization';
@@ -22,7 +17,6 @@ import { useForum } from '@/hooks/forums/useForums';
 import { useThread } from '@/hooks/forums/useThreads';
 import { useEditorActions } from '@/hooks/moderation/useEditorActions';
 import { useLocale } from '@/hooks/useLocale';
-
 import { DiscussionScreen } from './DiscussionScreen';
 import { OpeningPost } from './OpeningPost';
 
@@ -73,13 +67,13 @@ function ThreadDiscussion({ thread }: { thread: Thread }) {
 
 function ThreadSkeleton() {
   return (
-    <View style={styles.skeleton}>
+    <>
       <Skeleton width="75%" height={32} />
       <Card>
         <SkeletonText lineCount={4} />
       </Card>
       <SkeletonRows rowCount={3} />
-    </View>
+    </>
   );
 }
 
@@ -89,27 +83,16 @@ export function ThreadScreen({ threadId }: { threadId: string }) {
 
   if (query.data) return <ThreadDiscussion thread={query.data} />;
   return (
-    <StackScreen title={t('forums.title')}>
-      <ScreenScrollView>
-        <OfflineBanner />
-        <QueryContent query={query} skeleton={<ThreadSkeleton />}>
-          {() => (
-            <EmptyState
-              icon="chatbubbles-outline"
-              title={t('forums.thread.unavailableTitle')}
-              message={t('forums.thread.unavailableMessage')}
-              action={{
-                label: t('forums.thread.browse'),
-                onPress: () => router.dismissTo('/forums'),
-              }}
-            />
-          )}
-        </QueryContent>
-      </ScreenScrollView>
-    </StackScreen>
+    <MissingItemScreen
+      title={t('forums.title')}
+      query={query}
+      skeleton={<ThreadSkeleton />}
+      notFound={{
+        icon: 'chatbubbles-outline',
+        title: t('forums.thread.unavailableTitle'),
+        message: t('forums.thread.unavailableMessage'),
+        action: { label: t('forums.thread.browse'), onPress: () => router.dismissTo('/forums') },
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.md, paddingTop: spacing.sm },
-});

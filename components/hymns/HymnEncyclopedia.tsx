@@ -1,19 +1,15 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SearchField } from '@/components/ui';
 import { SCREEN_MARGIN, spacing } from '@/constants/layout';
-import { parseSearchQuery } from '@/domain/search/searchTokens';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useLocale } from '@/hooks/useLocale';
-
+import { useSearchText } from '@/hooks/useSearchText';
 import { HymnSearchResults } from './HymnSearchResults';
 import { SeasonList } from './SeasonList';
 
 export function HymnEncyclopedia() {
   const { t } = useLocale();
-  const [searchText, setSearchText] = useState('');
-  const queryTokens = parseSearchQuery(useDebouncedValue(searchText));
+  const { searchText, setSearchText, queryTokens } = useSearchText();
 
   return (
     <>

@@ -6,7 +6,6 @@ import { listSeasons } from '@/domain/hymns/catalogue';
 import { getLocalizedName } from '@/domain/localization';
 import { useCurrentSeason, useSeasonIndex } from '@/hooks/hymns/useSeasons';
 import { useLocale } from '@/hooks/useLocale';
-
 import { SeasonArtwork } from './SeasonArtwork';
 
 /** The seasons that have hymns, the current one first. */
@@ -44,7 +43,7 @@ export function SeasonList() {
               icon="musical-notes-outline"
               title={t('hymns.empty.title')}
               message={t('hymns.empty.message')}
-              action={{ label: t('hymns.empty.action'), onPress: query.refetch }}
+              action={{ label: t('common.checkAgain'), onPress: query.refetch }}
             />
           )
         }

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Share, StyleSheet, View } from 'react-native';
 
 import { ScreenScrollView } from '@/components/navigation';
 import {
@@ -12,12 +11,13 @@ import {
   OptionSheet,
   Section,
   Tag,
+  TagRow,
 } from '@/components/ui';
-import { spacing } from '@/constants/layout';
 import { useServices } from '@/contexts/ServicesContext';
 import { contentTypeSchema, type ContentType } from '@/domain/content/contentTypes';
 import { IMPORT_FORMATS, type ImportColumn } from '@/domain/imports/formats';
 import { useLocale } from '@/hooks/useLocale';
+import { shareContent } from '@/lib/share';
 
 interface ImportSourcesProps {
   contentType: ContentType;
@@ -28,11 +28,11 @@ function ColumnTags({ label, columns }: { label: string; columns: ImportColumn[]
   return (
     <>
       <CardLabel label={label} />
-      <View style={styles.tags}>
+      <TagRow>
         {columns.map(({ name, isRequired }) => (
           <Tag key={name} label={name} color={isRequired ? 'text' : 'textMuted'} />
         ))}
-      </View>
+      </TagRow>
     </>
   );
 }
@@ -60,7 +60,7 @@ export function ImportSources({ contentType, onChangeContentType }: ImportSource
             title={t('imports.shareTemplate')}
             subtitle={t('imports.shareTemplateHint')}
             onPress={() =>
-              Share.share({ message: `${publicBaseUrl}/templates/${contentType}.csv` })
+              shareContent({ message: `${publicBaseUrl}/templates/${contentType}.csv` })
             }
           />
         </ListGroup>
@@ -111,7 +111,3 @@ export function ImportSources({ contentType, onChangeContentType }: ImportSource
     </ScreenScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.xs },
-});

@@ -1,8 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-
 import { ScreenScrollView } from '@/components/navigation';
-import { Card, CardLabel, OfflineBanner, Tag, Text } from '@/components/ui';
-import { spacing } from '@/constants/layout';
+import { Card, CardLabel, OfflineBanner, Tag, TagRow, Text } from '@/components/ui';
 import { FILE_FORMATS } from '@/domain/lectionary/fileFormats';
 import type { LectionaryFileType } from '@/domain/lectionary/sources';
 import { useLocale } from '@/hooks/useLocale';
@@ -22,16 +19,12 @@ export function FileDescription({ fileType }: { fileType: LectionaryFileType }) 
       </Card>
       <Card>
         <CardLabel label={t('imports.requiredColumns')} />
-        <View style={styles.columnNames}>
+        <TagRow>
           {FILE_FORMATS[fileType].columnNames.map((name) => (
             <Tag key={name} label={name} />
           ))}
-        </View>
+        </TagRow>
       </Card>
     </ScreenScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  columnNames: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

@@ -7,7 +7,6 @@ import { LEFT_TO_RIGHT, spacing } from '@/constants/layout';
 import type { VoiceRecorder } from '@/hooks/media/useVoiceRecorder';
 import { useLocale } from '@/hooks/useLocale';
 import { WAVEFORM_BAR_COUNT } from '@/lib/media/voiceRecording';
-
 import { Waveform } from './Waveform';
 
 interface RecorderCardProps {
@@ -41,7 +40,7 @@ export function RecorderCard({ recorder, maxDurationSec }: RecorderCardProps) {
           icon="stop"
           variant="filled"
           label={t('reports.recorder.stop')}
-          onPress={recorder.stop}
+          onPress={recorder.stopRecording}
         />
         <Waveform
           levels={levels.slice(-WAVEFORM_BAR_COUNT)}

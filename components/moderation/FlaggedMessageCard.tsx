@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { MessageView } from '@/components/forums/MessageView';
-import { Button, Icon, ListGroup, Tag, Text, Touchable } from '@/components/ui';
+import { Button, Icon, ListGroup, Tag, TagRow, Text, Touchable } from '@/components/ui';
 import { spacing } from '@/constants/layout';
 import { useEditorActions } from '@/hooks/moderation/useEditorActions';
 import { useDiscussionTitle } from '@/hooks/moderation/useFlaggedMessages';
@@ -41,7 +41,7 @@ export function FlaggedMessageCard({ message }: { message: FlaggedMessage }) {
         message={message}
         footer={
           <>
-            <View style={styles.tags}>
+            <TagRow>
               <Tag
                 icon="flag"
                 label={t('moderation.flagged.count', { count: message.flagCount })}
@@ -49,7 +49,7 @@ export function FlaggedMessageCard({ message }: { message: FlaggedMessage }) {
               {message.hidden && (
                 <Tag icon="eye-off-outline" color="danger" label={t('moderation.flagged.hidden')} />
               )}
-            </View>
+            </TagRow>
             <View style={styles.buttons}>
               <Button
                 variant="secondary"
@@ -83,6 +83,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   buttons: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
 });

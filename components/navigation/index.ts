@@ -1,4 +1,5 @@
 export { HeaderActions } from './HeaderActions';
+export { MissingItem, MissingItemScreen } from './MissingItem';
 export { NotFoundScreen } from './NotFoundScreen';
 export { PagedList } from './PagedList';
 export { ScreenErrorBoundary } from './ScreenErrorBoundary';

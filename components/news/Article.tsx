@@ -2,13 +2,23 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { StyleSheet, View } from 'react-native';
 
 import { Artwork } from '@/components/brand';
-import { CardLabel, Icon, ListGroup, ListItem, Text } from '@/components/ui';
-import { spacing } from '@/constants/layout';
+import {
+  CardLabel,
+  Icon,
+  ListGroup,
+  ListItem,
+  Skeleton,
+  SkeletonText,
+  Text,
+} from '@/components/ui';
+import { radius, spacing } from '@/constants/layout';
 import { useTheme } from '@/contexts/ThemeContext';
 import { listArticleParagraphs } from '@/domain/news/articleParagraphs';
 import type { NewsItem } from '@/domain/news/schemas';
 import { useLocale } from '@/hooks/useLocale';
 import { showToast } from '@/lib/feedback';
+
+const DRAWING_HEIGHT = 140;
 
 export function Article({ item }: { item: NewsItem }) {
   const { t, formatDate, joinDetails } = useLocale();
@@ -36,6 +46,16 @@ export function Article({ item }: { item: NewsItem }) {
         </Text>
       ))}
       {item.link && <SourceLink link={item.link} />}
+    </View>
+  );
+}
+
+export function ArticleSkeleton() {
+  return (
+    <View style={styles.article}>
+      <Skeleton height={DRAWING_HEIGHT} borderRadius={radius.md} />
+      <Skeleton height={28} width="85%" />
+      <SkeletonText />
     </View>
   );
 }
@@ -70,6 +90,6 @@ function SourceLink({ link }: { link: string }) {
 const styles = StyleSheet.create({
   article: { gap: spacing.lg },
   picture: { aspectRatio: 16 / 9 },
-  drawing: { height: 140 },
+  drawing: { height: DRAWING_HEIGHT },
   heading: { gap: spacing.sm },
 });

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { ListGroup, QueryContent, Section, SkeletonRows } from '@/components/ui';
 import { useLatestHeadlines } from '@/hooks/news/useLatestHeadlines';
 import { useLocale } from '@/hooks/useLocale';
-
+import { isFirstAttempt } from '@/lib/queries';
 import { HeadlineRow } from './HeadlineRow';
 
 /** Daily's news section. It is left out when there is no headline to show or to wait for. */
@@ -11,8 +11,7 @@ export function LatestHeadlines() {
   const { t } = useLocale();
   const query = useLatestHeadlines();
 
-  const isFirstAttempt = query.isLoading && query.failureCount === 0 && !query.isFetched;
-  if (!query.data?.length && !isFirstAttempt) return null;
+  if (!query.data?.length && !isFirstAttempt(query)) return null;
 
   return (
     <Section

@@ -11,9 +11,17 @@ interface PlayButtonProps extends Pick<ComponentProps<typeof IconButton>, 'varia
   item: AudioItem;
   /** Leaves the title out of the label, for a player that shows only one item. */
   hasShortLabel?: boolean;
+  /** By default a press plays or pauses `item`. */
+  onPress?(): void;
 }
 
-export function PlayButton({ item, variant = 'filled', size, hasShortLabel }: PlayButtonProps) {
+export function PlayButton({
+  item,
+  variant = 'filled',
+  size,
+  hasShortLabel,
+  onPress,
+}: PlayButtonProps) {
   const { t, language } = useLocale();
   const controller = useAudioController();
   const status = useItemStatus(item);
@@ -30,7 +38,7 @@ export function PlayButton({ item, variant = 'filled', size, hasShortLabel }: Pl
       variant={variant}
       size={size}
       isBusy={status === 'loading'}
-      onPress={() => controller.toggleItem(item)}
+      onPress={onPress ?? (() => controller.toggleItem(item))}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { Share, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { goBack } from '@/components/navigation';
 import { Header } from '@/components/navigation/Header';
@@ -6,16 +6,15 @@ import { IconButton, Text } from '@/components/ui';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
 import { useLocale } from '@/hooks/useLocale';
-import { showToast } from '@/lib/feedback';
 import type { AudioItem } from '@/lib/playback/audioItem';
+import { shareContent } from '@/lib/share';
 
 export function PlayerHeader({ item }: { item: AudioItem | undefined }) {
   const { t, language } = useLocale();
 
   function shareItem({ title, subtitle, url }: AudioItem) {
-    // Android drops the `url` field, so the link is part of the message.
     const message = [title[language], subtitle[language], url].filter(Boolean).join('\n');
-    Share.share({ message }).catch(() => showToast(t('common.unexpectedError')));
+    shareContent({ message });
   }
 
   return (

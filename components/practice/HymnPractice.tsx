@@ -3,15 +3,14 @@ import { useEffect, useState } from 'react';
 import { KeepAwake } from '@/components/hymns/KeepAwake';
 import { StackScreen } from '@/components/navigation';
 import { SegmentedControl } from '@/components/ui';
+import { useStoreUpdater } from '@/contexts/StorageContext';
 import { buildHymnEntry } from '@/domain/hymns/catalogue';
 import { getLocalizedTitle } from '@/domain/localization';
-import { useStoreUpdater } from '@/hooks/hymns/useStoreUpdater';
 import { useChosenRecording } from '@/hooks/practice/useChosenRecording';
 import { useSegmentPlayer } from '@/hooks/practice/useSegmentPlayer';
 import { useLocale } from '@/hooks/useLocale';
 import type { HymnDetail } from '@/lib/hymns/hymnDetail';
 import { PRACTICE_STORE } from '@/lib/practice/practiceStore';
-
 import { HymnMap } from './HymnMap';
 import { LessonList } from './LessonList';
 import { MemorisedButton } from './MemorisedButton';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { HymnFallback } from '@/components/hymns/HymnFallback';
+import { MissingHymn } from '@/components/hymns/MissingHymn';
 import { HymnHeading } from '@/components/hymns/HymnHeading';
 import { KeepAwake } from '@/components/hymns/KeepAwake';
 import { VerseList } from '@/components/hymns/VerseList';
@@ -19,7 +19,7 @@ export function HymnReview({ hymnId }: { hymnId: string }) {
   const { t } = useLocale();
   const query = useHymnDetail(hymnId);
   const [areWordsVisible, setAreWordsVisible] = useState(false);
-  if (!query.data) return <HymnFallback query={query} />;
+  if (!query.data) return <MissingHymn query={query} />;
 
   const { hymn } = query.data;
   return (

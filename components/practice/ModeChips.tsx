@@ -2,8 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/ui';
 import { spacing } from '@/constants/layout';
-import { useStoredValue } from '@/contexts/StorageContext';
-import { useStoreUpdater } from '@/hooks/hymns/useStoreUpdater';
+import { useStoredValue, useStoreUpdater } from '@/contexts/StorageContext';
 import { useLocale } from '@/hooks/useLocale';
 import { showToast } from '@/lib/feedback';
 import { PRACTICE_STORE } from '@/lib/practice/practiceStore';

@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
-import { PermissionDeniedSheet } from '@/components/media/PermissionDeniedSheet';
 import { RecorderCard } from '@/components/media/RecorderCard';
 import { StreamStatusNotice } from '@/components/playback/StreamStatusNotice';
 import { Button, FormError, Sheet, Text } from '@/components/ui';
@@ -15,7 +14,6 @@ import { useSegments } from '@/hooks/practice/useSegments';
 import { useLocale } from '@/hooks/useLocale';
 import { isPlayRequested } from '@/lib/playback/streamStatus';
 import type { SegmentPlayer } from '@/lib/practice/segmentPlayer';
-
 import { PracticeRecordingCard } from './PracticeRecordingCard';
 import { SegmentVerses } from './SegmentVerses';
 
@@ -40,7 +38,7 @@ export function PracticeRecordingSheet({ hymn, player, onClose }: PracticeRecord
   const isClipPlaying = isPlayRequested(useItemStatus(clipReference));
 
   const recordMutation = useMutation({
-    mutationFn: () => recorder.record(RECORDING_REQUEST),
+    mutationFn: () => recorder.captureRecording(RECORDING_REQUEST),
     onSuccess: (recording) => {
       if (!recording) return;
       replaceRecording(recording);
@@ -48,10 +46,6 @@ export function PracticeRecordingSheet({ hymn, player, onClose }: PracticeRecord
       if (AppState.currentState === 'active') playAfterCantor(recording);
     },
   });
-
-  if (recorder.isPermissionDenied) {
-    return <PermissionDeniedSheet isOpen permission="microphone" onClose={onClose} />;
-  }
 
   const controls = (
     <>
@@ -89,7 +83,7 @@ export function PracticeRecordingSheet({ hymn, player, onClose }: PracticeRecord
     <Sheet
       isOpen
       title={joinDetails(t('practice.record.title'), getSegmentName(segment))}
-      onClose={recorder.isRecording ? recorder.stop : onClose}
+      onClose={recorder.isRecording ? recorder.stopRecording : onClose}
       footer={
         recorder.isRecording ? (
           <RecorderCard recorder={recorder} maxDurationSec={RECORDING_REQUEST.maxDurationSec} />

@@ -2,9 +2,8 @@ import { useState } from 'react';
 
 import { SpeedSheet } from '@/components/playback/SpeedSheet';
 import { Chip, OptionSheet } from '@/components/ui';
-import { useStoredValue } from '@/contexts/StorageContext';
+import { useStoredValue, useStoreUpdater } from '@/contexts/StorageContext';
 import { REPEAT_COUNTS } from '@/domain/practice/loop';
-import { useStoreUpdater } from '@/hooks/hymns/useStoreUpdater';
 import { useRate } from '@/hooks/playback/usePlayback';
 import { useChosenRecording } from '@/hooks/practice/useChosenRecording';
 import { useLocale } from '@/hooks/useLocale';

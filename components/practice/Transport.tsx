@@ -1,14 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { PlayButton } from '@/components/playback/PlayButton';
 import { IconButton } from '@/components/ui';
 import { LEFT_TO_RIGHT } from '@/constants/layout';
 import { isSameSegment } from '@/domain/practice/segments';
 import { useCurrentSegment } from '@/hooks/hymns/useCurrentSegment';
-import { useItemStatus } from '@/hooks/playback/usePlayback';
 import { useSegments } from '@/hooks/practice/useSegments';
 import { useLocale } from '@/hooks/useLocale';
-import { isPlayRequested } from '@/lib/playback/streamStatus';
 import type { SegmentPlayer } from '@/lib/practice/segmentPlayer';
 
 const SKIP_SEC = 5;
@@ -18,16 +17,11 @@ interface TransportProps {
 }
 
 function PlayPauseButton({ player }: TransportProps) {
-  const { t } = useLocale();
-  const status = useItemStatus(player.item);
-  const action = isPlayRequested(status) ? 'pause' : 'play';
   return (
-    <IconButton
-      icon={action}
-      label={t(`playback.${action}`)}
-      variant="filled"
+    <PlayButton
+      item={player.item}
       size={60}
-      isBusy={status === 'loading'}
+      hasShortLabel
       onPress={() => player.togglePlayback()}
     />
   );

@@ -1,28 +1,20 @@
 import { DownloadButton } from '@/components/downloads/DownloadButton';
 import { ItemRow } from '@/components/playback/ItemRow';
 import type { Episode } from '@/domain/radio/schemas';
-import { useRemainingSec } from '@/hooks/playback/useSavedPosition';
+import { useLengthLabel } from '@/hooks/playback/useLengthLabel';
 import { useLocale } from '@/hooks/useLocale';
-import { toEpisodeItem } from '@/lib/radio/audioItems';
+import { buildEpisodeItem } from '@/lib/radio/audioItems';
 import type { ListedStation } from '@/lib/radio/stations';
 
 export function EpisodeItem({ episode, station }: { episode: Episode; station: ListedStation }) {
-  const { t, formatDate, formatDuration, joinDetails } = useLocale();
-  const remainingSec = useRemainingSec('episode', episode.id);
-  const item = toEpisodeItem(episode, station);
-
-  function describeLength() {
-    if (remainingSec === undefined) {
-      return item.durationSec !== undefined && formatDuration(item.durationSec);
-    }
-    if (remainingSec === 0) return t('radio.episodes.played');
-    return t('saved.remaining', { duration: formatDuration(remainingSec) });
-  }
+  const { t, formatDate, joinDetails } = useLocale();
+  const item = buildEpisodeItem(episode, station);
+  const lengthLabel = useLengthLabel(item, t('radio.episodes.played'));
 
   return (
     <ItemRow
       item={item}
-      subtitle={joinDetails(formatDate(episode.airedAt), describeLength())}
+      subtitle={joinDetails(formatDate(episode.airedAt), lengthLabel)}
       action={<DownloadButton item={item} />}
     />
   );

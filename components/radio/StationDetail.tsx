@@ -1,14 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ScreenScrollView } from '@/components/navigation';
 import { OfflineBanner, SegmentedControl, Skeleton, SkeletonRows } from '@/components/ui';
-import { radius, spacing } from '@/constants/layout';
+import { radius } from '@/constants/layout';
 import { useAutoplay } from '@/hooks/radio/useAutoplay';
 import { useStations } from '@/hooks/radio/useStations';
 import { useLocale } from '@/hooks/useLocale';
 import type { ListedStation } from '@/lib/radio/stations';
-
 import { CallToListenCard } from './CallToListenCard';
 import { EpisodeList } from './EpisodeList';
 import { LivePlayer } from './LivePlayer';
@@ -46,14 +44,10 @@ export function StationDetail({ station }: { station: ListedStation }) {
 
 export function StationDetailSkeleton() {
   return (
-    <View style={styles.skeleton}>
+    <>
       <Skeleton height={176} borderRadius={radius.lg} />
       <Skeleton height={44} borderRadius={radius.md} />
       <SkeletonRows rowCount={5} />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.md },
-});

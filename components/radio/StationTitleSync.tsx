@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
 
 import { useAudioController } from '@/contexts/PlaybackContext';
-import { findSlotOnAir } from '@/domain/radio/schedule';
 import { usePlayback } from '@/hooks/playback/usePlayback';
 import { getMinuteStartMs } from '@/hooks/radio/useCurrentMinute';
 import { useStations } from '@/hooks/radio/useStations';
-import { toStationItem } from '@/lib/radio/audioItems';
+import { buildStationItem } from '@/lib/radio/audioItems';
 
 /** Keeps the show on air as the playing station's title in the players and on the lock screen. */
 export function StationTitleSync() {
@@ -22,8 +21,7 @@ export function StationTitleSync() {
     return controller.subscribeToProgress(() => {
       if (checkedMinuteMs === getMinuteStartMs()) return;
       checkedMinuteMs = getMinuteStartMs();
-      const slotOnAir = findSlotOnAir(station.slots, station.timeZone, new Date());
-      controller.updateItem(toStationItem(station, slotOnAir));
+      controller.updateItem(buildStationItem(station, new Date()));
     });
   }, [controller, station]);
 

@@ -7,7 +7,6 @@ import { useAreNotificationsBlocked } from '@/hooks/reminders/useNotificationPer
 import { useReminders } from '@/hooks/reminders/useReminders';
 import { useLocale } from '@/hooks/useLocale';
 import { formatClockTime } from '@/lib/radio/formatClockTime';
-
 import { ShowReminderList } from './ShowReminderList';
 
 export function ReminderSettings() {
@@ -63,7 +62,7 @@ function BlockedNotificationsBanner() {
   return (
     <Banner
       icon="notifications-off-outline"
-      title={t('reminders.blocked.title')}
+      title={t('common.permissions.notifications.title')}
       action={{ label: t('common.openSettings'), onPress: openSettings }}
     />
   );

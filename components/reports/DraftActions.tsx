@@ -49,7 +49,7 @@ export function DraftActions({ draft }: { draft: Draft }) {
       <Button
         isCompact
         variant="secondary"
-        label={t('reports.mine.edit')}
+        label={t('common.edit')}
         onPress={() => router.push({ pathname: '/reports/new', params: { draftId: draft.id } })}
         style={styles.button}
       />

@@ -3,7 +3,6 @@ import { useTransfer } from '@/hooks/reports/useDrafts';
 import { useLocale } from '@/hooks/useLocale';
 import { useNetwork } from '@/hooks/useNetwork';
 import type { Draft } from '@/lib/reports/drafts';
-
 import { DraftActions } from './DraftActions';
 import { ReportSummary } from './ReportSummary';
 import { SendFailureText } from './SendFailureText';
@@ -24,7 +23,7 @@ export function DraftCard({ draft }: { draft: Draft }) {
         mediaType={draft.media?.type}
         detail={
           isUploading
-            ? t('reports.outbox.progress', { percent: Math.floor(transfer.fraction * 100), size })
+            ? t('downloads.progress', { percent: Math.floor(transfer.fraction * 100), size })
             : size
         }
       >

@@ -1,4 +1,4 @@
-import { Platform, Share } from 'react-native';
+import { Platform } from 'react-native';
 
 import { DiscussionScreen } from '@/components/forums/DiscussionScreen';
 import { Button, ListGroup } from '@/components/ui';
@@ -7,8 +7,7 @@ import { useSession } from '@/contexts/SessionContext';
 import { getReportPageUrl, type PublishedReport, type Report } from '@/domain/reports/schemas';
 import { useCommentConfirmation } from '@/hooks/reports/useCommentConfirmation';
 import { useLocale } from '@/hooks/useLocale';
-import { showToast } from '@/lib/feedback';
-
+import { shareContent } from '@/lib/share';
 import { AuthorControls } from './AuthorControls';
 import { ReportMedia } from './media/ReportMedia';
 import { ReportArticle } from './ReportArticle';
@@ -28,9 +27,8 @@ export function PublishedReportScreen({ report, ownReport }: PublishedReportScre
 
   function shareReport() {
     const url = getReportPageUrl(publicBaseUrl, report.id);
-    // Android drops `url`.
     const message = Platform.OS === 'android' ? `${report.title}\n${url}` : report.title;
-    Share.share({ message, url }).catch(() => showToast(t('common.unexpectedError')));
+    shareContent({ message, url });
   }
 
   return (

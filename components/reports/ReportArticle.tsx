@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Tag, Text } from '@/components/ui';
-import { spacing } from '@/constants/layout';
+import { Tag, TagRow, Text } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 
 interface ReportArticleProps {
@@ -19,13 +17,13 @@ export function ReportArticle({ report, date, media }: ReportArticleProps) {
       <Text variant="headline" align="content" role="heading" selectable>
         {report.title}
       </Text>
-      <View style={styles.tags}>
+      <TagRow>
         {report.place !== '' && <Tag icon="location-outline" label={report.place} />}
         {report.reporterName !== undefined && (
           <Tag icon="person-outline" label={report.reporterName} />
         )}
         <Tag icon="time-outline" color="textMuted" label={formatTimeAgo(date)} />
-      </View>
+      </TagRow>
       {Boolean(report.body) && (
         <Text variant="reading" align="content" isResizable selectable>
           {report.body}
@@ -34,7 +32,3 @@ export function ReportArticle({ report, date, media }: ReportArticleProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { IconButton, Section } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import type { AudioItem } from '@/lib/playback/audioItem';
-
 import { ExpandableList } from './ExpandableList';
 
 interface EditableSectionProps {
@@ -31,7 +30,7 @@ export function EditableSection({ title, items, renderItem, onRemove }: Editable
     <Section
       title={title}
       action={{
-        label: t(isEditing ? 'common.done' : 'saved.edit'),
+        label: t(isEditing ? 'common.done' : 'common.edit'),
         onPress: () => setIsEditing(!isEditing),
       }}
     >

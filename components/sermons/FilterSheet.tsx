@@ -1,22 +1,20 @@
-import { useState } from 'react';
-
 import { renderHighlightedText } from '@/components/search/renderHighlightedText';
 import {
   Button,
   Icon,
   ListGroup,
   ListItem,
+  NextPageButton,
   QueryContent,
   SearchField,
   Sheet,
   Text,
 } from '@/components/ui';
 import { getLocalizedName } from '@/domain/localization';
-import { parseSearchQuery } from '@/domain/search/searchTokens';
 import type { FilterEntry, SermonFacet } from '@/domain/sermons/schemas';
 import { useFilterEntries } from '@/hooks/sermons/useSermonLists';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useLocale } from '@/hooks/useLocale';
+import { useSearchText } from '@/hooks/useSearchText';
 
 interface FilterSheetProps {
   facet: SermonFacet;
@@ -39,8 +37,7 @@ export function FilterSheet({
   onClose,
 }: FilterSheetProps) {
   const { t, language } = useLocale();
-  const [searchText, setSearchText] = useState('');
-  const queryTokens = parseSearchQuery(useDebouncedValue(searchText));
+  const { searchText, setSearchText, queryTokens } = useSearchText();
   const query = useFilterEntries({ facet, isBibleTeaching, queryTokens });
 
   function renderEntry(entry: FilterEntry) {
@@ -87,14 +84,7 @@ export function FilterSheet({
           )
         }
       </QueryContent>
-      {query.hasNextPage && (
-        <Button
-          variant="plain"
-          label={t(query.isFetchNextPageError ? 'common.couldNotLoadRetry' : 'common.showMore')}
-          isBusy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <NextPageButton query={query} variant="plain" />
     </Sheet>
   );
 }

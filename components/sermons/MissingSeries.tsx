@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { ScreenScrollView } from '@/components/navigation';
-import { EmptyState, OfflineBanner, QueryContent, Skeleton, SkeletonRows } from '@/components/ui';
-import { radius, spacing } from '@/constants/layout';
+import { MissingItem } from '@/components/navigation';
+import { Skeleton, SkeletonRows } from '@/components/ui';
+import { radius } from '@/constants/layout';
 import { useLocale } from '@/hooks/useLocale';
 
 interface MissingSeriesProps {
-  query: ComponentProps<typeof QueryContent>['query'];
+  query: ComponentProps<typeof MissingItem>['query'];
   /** Shown when `query` has loaded and found no series. */
   title: string;
   message: string;
@@ -21,23 +20,17 @@ export function MissingSeries({ query, title, message }: MissingSeriesProps) {
     label: t('sermons.showAll'),
     onPress: () => router.dismissTo('/listen?segment=sermons'),
   };
-  const skeleton = (
-    <View style={styles.skeleton}>
-      <Skeleton height={144} borderRadius={radius.lg} />
-      <SkeletonRows />
-    </View>
-  );
 
   return (
-    <ScreenScrollView>
-      <OfflineBanner query={query} />
-      <QueryContent query={query} skeleton={skeleton}>
-        {() => <EmptyState icon="book-outline" title={title} message={message} action={action} />}
-      </QueryContent>
-    </ScreenScrollView>
+    <MissingItem
+      query={query}
+      skeleton={
+        <>
+          <Skeleton height={144} borderRadius={radius.lg} />
+          <SkeletonRows />
+        </>
+      }
+      notFound={{ icon: 'book-outline', title, message, action }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.md },
-});

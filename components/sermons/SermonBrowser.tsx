@@ -1,14 +1,12 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PagedList } from '@/components/navigation';
 import { EmptyState, SearchField } from '@/components/ui';
 import { spacing } from '@/constants/layout';
-import { parseSearchQuery } from '@/domain/search/searchTokens';
 import { useSermonSearch } from '@/hooks/sermons/useSermonLists';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useLocale } from '@/hooks/useLocale';
-
+import { useSearchText } from '@/hooks/useSearchText';
 import { FilterChips, type SermonFilters } from './FilterChips';
 import { SeriesLink } from './SeriesLink';
 import { SermonCount } from './SermonCount';
@@ -16,10 +14,8 @@ import { SermonRow } from './SermonRow';
 
 export function SermonBrowser() {
   const { t } = useLocale();
-  const [searchText, setSearchText] = useState('');
+  const { searchText, setSearchText, queryTokens } = useSearchText();
   const [filters, setFilters] = useState<SermonFilters>({});
-  const debouncedText = useDebouncedValue(searchText);
-  const queryTokens = useMemo(() => parseSearchQuery(debouncedText), [debouncedText]);
   const { query, sermons, count } = useSermonSearch({
     queryTokens,
     speakerId: filters.speakerId?.value,

@@ -8,8 +8,8 @@ import { ListItem, Text } from '@/components/ui';
 import { radius } from '@/constants/layout';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { SermonEntry } from '@/domain/sermons/schemas';
+import { useLengthLabel } from '@/hooks/playback/useLengthLabel';
 import { usePlayback } from '@/hooks/playback/usePlayback';
-import { useRemainingSec } from '@/hooks/playback/useSavedPosition';
 import { usePlaySermon } from '@/hooks/sermons/usePlaySermon';
 import { useLocale } from '@/hooks/useLocale';
 import { isSameItem } from '@/lib/playback/audioItem';
@@ -28,22 +28,16 @@ export const SermonRow = memo(function SermonRow({
   queryTokens = [],
   partNumber,
 }: SermonRowProps) {
-  const { t, language, formatDuration, joinDetails } = useLocale();
+  const { t, language, joinDetails } = useLocale();
   const { colors } = useTheme();
   const playSermon = usePlaySermon();
   const item = buildSermonItem(sermon);
-  const remainingSec = useRemainingSec('sermon', item.id);
+  const lengthLabel = useLengthLabel(item, t('sermons.finished'));
   const isCurrent = usePlayback((state) => isSameItem(state.item, item));
-
-  function describeProgress() {
-    if (remainingSec === 0) return t('sermons.finished');
-    if (remainingSec) return t('saved.remaining', { duration: formatDuration(remainingSec) });
-    return item.durationSec ? formatDuration(item.durationSec) : undefined;
-  }
 
   // Only the speaker's name is searched, so the rest of the subtitle is never highlighted.
   const speakerText = joinDetails(item.subtitle[language]);
-  const subtitle = joinDetails(item.subtitle[language], describeProgress());
+  const subtitle = joinDetails(item.subtitle[language], lengthLabel);
 
   return (
     <View style={isCurrent && { backgroundColor: colors.accentSurface }}>

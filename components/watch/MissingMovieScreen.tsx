@@ -1,8 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { MissingItemScreen } from '@/components/navigation';
 import { useLocale } from '@/hooks/useLocale';
-
-import { MissingItemScreen } from './MissingItemScreen';
 import { MovieDetailSkeleton } from './MovieDetail';
 
 export function MissingMovieScreen({ query }: { query: UseQueryResult }) {

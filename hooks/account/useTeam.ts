@@ -7,14 +7,13 @@ import {
   requestMemberDeletionContract,
   revokeEditorContract,
 } from '@/domain/account/contracts';
-import { userSchema, type User } from '@/domain/account/user';
+import { userSchema } from '@/domain/account/user';
 import { setMemberBannedContract } from '@/domain/moderation/contracts';
-import { getAccountErrorKey } from '@/lib/account/accountErrors';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { showToast } from '@/lib/feedback';
 import { callFunction } from '@/lib/firebase/callFunction';
 import { fetchDocuments } from '@/lib/firebase/reads';
 import { ACCOUNT_SCOPE } from '@/lib/queries';
-
 import { useLocale } from '../useLocale';
 import { usePagedQuery } from '../usePagedQuery';
 
@@ -45,54 +44,70 @@ export function useBannedMembers() {
   });
 }
 
-/** Returns a function that announces a finished change and reloads the team's lists. */
-function useAnnounceChange() {
+function useReloadTeam() {
   const queryClient = useQueryClient();
-  return (message: string) => {
-    showToast(message);
-    void queryClient.invalidateQueries({ queryKey: TEAM_KEY });
-  };
+  return () => void queryClient.invalidateQueries({ queryKey: TEAM_KEY });
 }
 
 export function useGrantEditor() {
   const { t } = useLocale();
   const { functions } = useServices();
-  const announceChange = useAnnounceChange();
+  const reloadTeam = useReloadTeam();
   return useMutation({
     mutationFn: (email: string) => callFunction(functions, grantEditorContract, { email }),
-    onSuccess: ({ displayName: name }) => announceChange(t('account.team.grant.done', { name })),
+    onSuccess: ({ displayName: name }) => showToast(t('account.team.grant.done', { name })),
+    onSettled: reloadTeam,
   });
 }
 
-export function useRevokeEditor({ id: userId, displayName: name }: User) {
+export function useTeamActions(userId: string, name: string) {
   const { t } = useLocale();
   const { functions } = useServices();
-  const announceChange = useAnnounceChange();
-  return useMutation({
-    mutationFn: () => callFunction(functions, revokeEditorContract, { userId }),
-    onSuccess: () => announceChange(t('account.team.revoke.done', { name })),
-    onError: (error) => showToast(t(getAccountErrorKey(error))),
-  });
-}
+  const { runAction, isPending } = useConfirmedAction();
+  const reloadTeam = useReloadTeam();
 
-export function useUnbanMember({ id: userId, displayName: name }: User) {
-  const { t } = useLocale();
-  const { functions } = useServices();
-  const announceChange = useAnnounceChange();
-  return useMutation({
-    mutationFn: () => callFunction(functions, setMemberBannedContract, { userId, isBanned: false }),
-    onSuccess: () => announceChange(t('account.team.banned.done', { name })),
-    onError: (error) => showToast(t(getAccountErrorKey(error))),
-  });
+  return {
+    isPending,
+
+    revokeEditor: (isOwnAccount: boolean) =>
+      runAction({
+        confirmation: {
+          title: t('account.team.revoke.title', { name }),
+          message: t(
+            isOwnAccount ? 'account.team.revoke.ownMessage' : 'account.team.revoke.message',
+          ),
+          confirmLabel: t('account.team.revoke.confirm'),
+          isDestructive: true,
+        },
+        sendRequest: () =>
+          callFunction(functions, revokeEditorContract, { userId }).then(reloadTeam),
+        successMessage: t('account.team.revoke.done', { name }),
+      }),
+
+    unbanMember: () =>
+      runAction({
+        confirmation: {
+          title: t('account.team.banned.confirmTitle', { name }),
+          message: t('account.team.banned.confirmMessage'),
+          confirmLabel: t('account.team.banned.confirm'),
+        },
+        sendRequest: () =>
+          callFunction(functions, setMemberBannedContract, { userId, isBanned: false }).then(
+            reloadTeam,
+          ),
+        successMessage: t('account.team.banned.done', { name }),
+      }),
+  };
 }
 
 export function useDeleteMember() {
   const { t } = useLocale();
   const { functions } = useServices();
-  const announceChange = useAnnounceChange();
+  const reloadTeam = useReloadTeam();
   return useMutation({
     mutationFn: (email: string) =>
       callFunction(functions, requestMemberDeletionContract, { email }),
-    onSuccess: () => announceChange(t('account.team.deletion.done')),
+    onSuccess: () => showToast(t('account.team.deletion.done')),
+    onSettled: reloadTeam,
   });
 }

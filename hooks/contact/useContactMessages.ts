@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { collection, limit, query, where, type Firestore } from 'firebase/firestore';
+import { collection, query, where, type Firestore } from 'firebase/firestore';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { setContactStatusContract } from '@/domain/contact/contracts';
@@ -7,11 +7,9 @@ import { contactMessageSchema, type ContactStatus } from '@/domain/contact/schem
 import { callFunction } from '@/lib/firebase/callFunction';
 import { fetchCount } from '@/lib/firebase/reads';
 import { ACCOUNT_SCOPE } from '@/lib/queries';
-
 import { usePagedQuery } from '../usePagedQuery';
 
 const MESSAGES_KEY = [ACCOUNT_SCOPE, 'contactMessages'];
-const MAX_COUNTED_MESSAGES = 999;
 
 function buildMessageQuery(firestore: Firestore, status: ContactStatus) {
   return query(collection(firestore, 'contactMessages'), where('status', '==', status));
@@ -32,8 +30,7 @@ export function useOpenMessageCount() {
   const { firestore } = useServices();
   return useQuery({
     queryKey: [...MESSAGES_KEY, 'openCount'],
-    queryFn: () =>
-      fetchCount(query(buildMessageQuery(firestore, 'open'), limit(MAX_COUNTED_MESSAGES))),
+    queryFn: () => fetchCount(buildMessageQuery(firestore, 'open')),
     staleTime: 0,
   });
 }

@@ -1,6 +1,6 @@
-import { useFocusEffect } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { collection, doc, limit, orderBy, query, where, type Firestore } from 'firebase/firestore';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import * as z from 'zod';
 
 import { useServices } from '@/contexts/ServicesContext';
@@ -9,7 +9,7 @@ import { PAGE_SIZE } from '@/lib/firebase/paging';
 import { fetchDocuments } from '@/lib/firebase/reads';
 import { createLiveDocument } from '@/lib/forums/liveDocument';
 import { LiveList } from '@/lib/forums/liveList';
-
+import { isFirstAttempt } from '@/lib/queries';
 import { useWithoutBlockedAuthors } from '../moderation/useBlockedUsers';
 import { useCachedQuery } from '../useCachedQuery';
 import { useLiveList, useLiveSource } from './useLiveSource';
@@ -43,7 +43,7 @@ export function useThreads({
 
 /** Read once per focus: a tab stays mounted, so a listener would pay for every reply in the app. */
 export function useLatestThread() {
-  const { data, isLoading, failureCount, refetch } = useCachedQuery({
+  const latestQuery = useCachedQuery({
     queryKey: ['threads', 'latest'],
     schema: z.array(threadSchema),
     fetchResult: (firestore) =>
@@ -51,11 +51,11 @@ export function useLatestThread() {
         query(queryVisibleThreads(firestore), orderBy('lastActivityAt', 'desc'), limit(1)),
         threadSchema,
       ),
+    staleTime: 0,
+    enabled: useIsFocused(),
   });
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
-
-  const thread = useWithoutBlockedAuthors(data)?.[0];
-  return { thread, isLoading: isLoading && failureCount === 0 };
+  const thread = useWithoutBlockedAuthors(latestQuery.data)?.[0];
+  return { thread, isLoading: isFirstAttempt(latestQuery) };
 }
 
 function useLiveDocument<Item>(path: string, schema: z.ZodType<Item>) {

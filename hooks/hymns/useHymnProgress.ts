@@ -2,16 +2,14 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 
 import { useSession } from '@/contexts/SessionContext';
-import { useStoredValue } from '@/contexts/StorageContext';
+import { useStoredValue, useStoreUpdater } from '@/contexts/StorageContext';
 import type { SeasonSummary } from '@/domain/hymns/catalogue';
 import { listMemorisedMarks, recordMark, type HymnMark } from '@/domain/hymns/progress';
 import { listDueMarks } from '@/domain/hymns/review';
 import { playCommitHaptic } from '@/lib/feedback';
 import { getProgress, HYMN_PROGRESS_STORE, setProgress } from '@/lib/hymns/progressStore';
-
 import { useToday } from '../calendar/useToday';
 import { useSeasonIndex } from './useSeasons';
-import { useStoreUpdater } from './useStoreUpdater';
 
 export function useIsMemorised(hymnId: string): boolean {
   const { userId } = useSession();

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession, useSignOutTask } from '@/contexts/SessionContext';
-import { usePersistedStore } from '@/contexts/StorageContext';
+import { usePersistedStore, useStoreUpdater } from '@/contexts/StorageContext';
 import { listUnsentMarks } from '@/domain/hymns/progress';
 import {
   getProgress,
@@ -14,8 +14,6 @@ import {
 } from '@/lib/hymns/progressStore';
 import { pullMarks, pushMarks } from '@/lib/hymns/progressSync';
 import { ACCOUNT_SCOPE } from '@/lib/queries';
-
-import { useStoreUpdater } from './useStoreUpdater';
 
 /** Keeps the signed-in member's marks in step with the server. */
 export function useProgressSync(): void {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import * as z from 'zod';
 
-import { useStoredValue } from '@/contexts/StorageContext';
+import { useStoredValue, useStoreUpdater } from '@/contexts/StorageContext';
 import {
   listVisibleLayers,
   listVisibleVerses,
@@ -10,8 +10,6 @@ import {
 } from '@/domain/hymns/textLayers';
 import type { HymnTexts } from '@/domain/hymns/verses';
 import type { StoreDefinition } from '@/lib/storage/deviceStorage';
-
-import { useStoreUpdater } from './useStoreUpdater';
 
 const HIDDEN_LAYERS_STORE: StoreDefinition<TextLayer[]> = {
   name: 'hiddenHymnTextLayers',

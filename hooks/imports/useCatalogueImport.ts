@@ -3,11 +3,8 @@ import type { ContentType } from '@/domain/content/contentTypes';
 import { importRowsCallable } from '@/domain/imports/contract';
 import { parseImportFile } from '@/domain/imports/parseImportFile';
 import { runImport, selectPendingRows } from '@/domain/imports/runImport';
-import { callFunction } from '@/lib/firebase/callFunction';
-
+import { BATCH_TIMEOUT_MS, callFunction } from '@/lib/firebase/callFunction';
 import { useCsvImport } from './useCsvImport';
-
-const BATCH_TIMEOUT_MS = 60_000;
 
 export function useCatalogueImport(contentType: ContentType) {
   const { functions } = useServices();

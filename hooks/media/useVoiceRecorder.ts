@@ -8,6 +8,7 @@ import {
   type RecordingRequest,
 } from '@/lib/media/recordVoice';
 import type { VoiceRecording } from '@/lib/media/voiceRecording';
+import { offerSystemSettings } from '@/lib/permissions';
 
 // One channel at this rate is enough for a voice, and three minutes take 1.5 MB.
 const VOICE_OPTIONS = { numberOfChannels: 1, bitRate: 64_000, isMeteringEnabled: true };
@@ -19,7 +20,6 @@ export function useVoiceRecorder() {
   const recorder = useAudioRecorder({ ...RecordingPresets.HIGH_QUALITY, ...VOICE_OPTIONS });
   const abortController = useRef<AbortController>(undefined);
   const [isRecording, setIsRecording] = useState(false);
-  const [isPermissionDenied, setIsPermissionDenied] = useState(false);
   // Progress changes ten times a second, so only the component that shows it subscribes.
   const [progressStore] = useState(() =>
     createStore<RecordingProgress>(() => ({ durationSec: 0, levels: [] })),
@@ -29,14 +29,16 @@ export function useVoiceRecorder() {
   useLayoutEffect(() => () => abortController.current?.abort(), []);
 
   /** Resolves when the recording ends, or to `undefined` if the microphone is denied. */
-  async function record(request: RecordingRequest): Promise<VoiceRecording | undefined> {
+  async function captureRecording(request: RecordingRequest): Promise<VoiceRecording | undefined> {
     if (abortController.current) return undefined;
     abortController.current = new AbortController();
     const { signal } = abortController.current;
     try {
       const { granted } = await requestRecordingPermissionsAsync();
-      setIsPermissionDenied(!granted);
-      if (!granted) return undefined;
+      if (!granted) {
+        void offerSystemSettings('microphone');
+        return undefined;
+      }
       return await recordVoice(recorder, request, {
         signal,
         onProgress: (progress) => {
@@ -51,11 +53,9 @@ export function useVoiceRecorder() {
   }
 
   return {
-    record,
-    stop: () => void (isRecording && recorder.stop()),
+    captureRecording,
+    stopRecording: () => void (isRecording && recorder.stop()),
     isRecording,
     progressStore,
-    isPermissionDenied,
-    dismissPermissionDenial: () => setIsPermissionDenied(false),
   };
 }

@@ -2,11 +2,10 @@ import { useServices } from '@/contexts/ServicesContext';
 import { flagMessageContract, type MessageKey } from '@/domain/moderation/contracts';
 import { callFunction } from '@/lib/firebase/callFunction';
 import { deleteOwnMessage } from '@/lib/moderation/deleteOwnMessage';
-
 import { useRequireMember } from '../account/useRequireMember';
 import { useLocale } from '../useLocale';
 import { useSaveBlock } from './useBlockedUsers';
-import { useConfirmedAction } from './useConfirmedAction';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 
 /** What any member can do about a message or its author. A guest is asked to sign in first. */
 export function useMemberActions() {

@@ -1,8 +1,6 @@
-import { useStoredValue } from '@/contexts/StorageContext';
+import { useStoredValue, useStoreUpdater } from '@/contexts/StorageContext';
 import type { HymnDetail } from '@/lib/hymns/hymnDetail';
 import { PRACTICE_STORE } from '@/lib/practice/practiceStore';
-
-import { useStoreUpdater } from '../hymns/useStoreUpdater';
 
 /** The recording that the user learns from. By default it is one that comes with segments. */
 export function useChosenRecording({ hymn, recordings }: HymnDetail) {

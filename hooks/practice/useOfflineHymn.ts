@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 
 import { useDownloadManager } from '@/contexts/DownloadsContext';
+import { useStoreUpdater } from '@/contexts/StorageContext';
 import { buildHymnEntry } from '@/domain/hymns/catalogue';
 import { findRecord, type DownloadItem } from '@/lib/downloads/downloadRecords';
-import { requestConfirmation, showToast } from '@/lib/feedback';
+import { requestConfirmation, showStorageFullToast } from '@/lib/feedback';
 import type { HymnDetail } from '@/lib/hymns/hymnDetail';
 import { buildMapItem, buildRecordingItem } from '@/lib/hymns/mediaItems';
 import {
@@ -12,11 +13,9 @@ import {
   SAVED_HYMNS_STORE,
   writeHymnFile,
 } from '@/lib/hymns/savedHymns';
-
 import { useDownload, type DownloadState } from '../downloads/useDownload';
 import { useDownloadActions } from '../downloads/useDownloadActions';
 import { useIsHymnTextSaved } from '../hymns/useHymnDetail';
-import { useStoreUpdater } from '../hymns/useStoreUpdater';
 import { useLocale } from '../useLocale';
 import { useNetwork } from '../useNetwork';
 import { useChosenRecording } from './useChosenRecording';
@@ -51,7 +50,6 @@ function useCurrentDownload(item: DownloadItem | undefined): DownloadState {
 /** Saves the text, the map and the chosen recording of a hymn together. */
 export function useOfflineHymn(detail: HymnDetail) {
   const { hymn } = detail;
-  const { t } = useLocale();
   const { startDownloads } = useDownloadActions();
   const { chosenRecording, chooseRecording } = useChosenRecording(detail);
   const updateSavedEntries = useStoreUpdater(SAVED_HYMNS_STORE);
@@ -68,7 +66,7 @@ export function useOfflineHymn(detail: HymnDetail) {
   ]);
 
   function saveHymn() {
-    if (!writeHymnFile(detail)) return showToast(t('common.storageFull'));
+    if (!writeHymnFile(detail)) return showStorageFullToast();
     updateSavedEntries((entries) => [
       buildHymnEntry(hymn),
       ...entries.filter(({ id }) => id !== hymn.id),

@@ -1,6 +1,6 @@
 import { useAudioController } from '@/contexts/PlaybackContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useStoredValue } from '@/contexts/StorageContext';
+import { useStoredValue, useStoreUpdater } from '@/contexts/StorageContext';
 import type { LoopSegment } from '@/domain/hymns/schemas';
 import { getSegmentKey } from '@/domain/practice/segments';
 import { i18n } from '@/lib/i18n';
@@ -9,8 +9,6 @@ import type { VoiceRecording } from '@/lib/media/voiceRecording';
 import { buildLocalizedText } from '@/lib/playback/audioItem';
 import { PRACTICE_STORE } from '@/lib/practice/practiceStore';
 import type { SegmentPlayer } from '@/lib/practice/segmentPlayer';
-
-import { useStoreUpdater } from '../hymns/useStoreUpdater';
 
 /** The user's latest recording of one segment. */
 export function usePracticeRecording(player: SegmentPlayer, segment: LoopSegment | undefined) {

@@ -1,9 +1,7 @@
-import { useStoredValue } from '@/contexts/StorageContext';
+import { useStoredValue, useStoreUpdater } from '@/contexts/StorageContext';
 import type { LoopSegment, Recording } from '@/domain/hymns/schemas';
 import { isSameSegment, removeDuplicateSegments } from '@/domain/practice/segments';
 import { PRACTICE_STORE } from '@/lib/practice/practiceStore';
-
-import { useStoreUpdater } from '../hymns/useStoreUpdater';
 import { useLocale } from '../useLocale';
 
 /** The editors' segments of `recording`, followed by the user's own. */

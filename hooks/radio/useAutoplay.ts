@@ -2,8 +2,7 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useAudioController } from '@/contexts/PlaybackContext';
-import { findSlotOnAir } from '@/domain/radio/schedule';
-import { toStationItem } from '@/lib/radio/audioItems';
+import { buildStationItem } from '@/lib/radio/audioItems';
 import type { ListedStation } from '@/lib/radio/stations';
 
 type AutoplayParams = { autoplay?: string };
@@ -18,7 +17,6 @@ export function useAutoplay(station: ListedStation): void {
   useEffect(() => {
     if (!autoplay) return;
     navigation.setParams({ autoplay: undefined });
-    const slotOnAir = findSlotOnAir(station.slots, station.timeZone, new Date());
-    controller.playItem(toStationItem(station, slotOnAir));
+    controller.playItem(buildStationItem(station, new Date()));
   }, [autoplay, controller, navigation, station]);
 }

@@ -1,11 +1,10 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useMemo, useSyncExternalStore } from 'react';
 
 import { subscribeToClock } from '@/lib/calendar/clock';
 
-const MINUTE_MS = 60_000;
-
 export function getMinuteStartMs(): number {
-  return Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+  return Math.floor(Date.now() / millisecondsInMinute) * millisecondsInMinute;
 }
 
 /** The start of the current minute. The caller renders once a minute. */

@@ -1,9 +1,8 @@
 import { findBroadcastOnAir, getBroadcastProgress } from '@/domain/radio/schedule';
 import { useLocale } from '@/hooks/useLocale';
-import { toStationItem } from '@/lib/radio/audioItems';
+import { buildStationItem } from '@/lib/radio/audioItems';
 import { formatTimeInZone } from '@/lib/radio/formatClockTime';
 import type { ListedStation } from '@/lib/radio/stations';
-
 import { useCurrentMinute } from './useCurrentMinute';
 import { useDeviceTimeZone } from './useDeviceTimeZone';
 
@@ -13,7 +12,7 @@ export function useOnAir(station: ListedStation) {
   const timeZone = useDeviceTimeZone();
   const now = useCurrentMinute();
   const broadcast = findBroadcastOnAir(station, now);
-  const item = toStationItem(station, broadcast?.slot);
+  const item = buildStationItem(station, now);
 
   return {
     item,

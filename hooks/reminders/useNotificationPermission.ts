@@ -1,8 +1,6 @@
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
-import { openSettings } from 'expo-linking';
 
-import { useLocale } from '@/hooks/useLocale';
-import { requestConfirmation } from '@/lib/feedback';
+import { offerSystemSettings } from '@/lib/permissions';
 import {
   hasNotificationPermission,
   requestNotificationPermission,
@@ -24,20 +22,12 @@ export function useAreNotificationsBlocked(): boolean {
 
 /** Returns a function that asks for the permission and, if it is refused, offers the settings. */
 export function useEnsureNotificationPermission() {
-  const { t } = useLocale();
   const queryClient = useQueryClient();
 
   return async function ensureNotificationPermission(kind: ReminderKind): Promise<boolean> {
     const isGranted = await requestNotificationPermission(kind);
     queryClient.setQueryData(permissionQuery.queryKey, isGranted);
-    if (isGranted) return true;
-
-    const isConfirmed = await requestConfirmation({
-      title: t('reminders.blocked.title'),
-      message: t('reminders.blocked.message'),
-      confirmLabel: t('common.openSettings'),
-    });
-    if (isConfirmed) await openSettings();
-    return false;
+    if (!isGranted) void offerSystemSettings('notifications');
+    return isGranted;
   };
 }

@@ -1,11 +1,11 @@
 import { useCallback, useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { useStoredValue } from '@/contexts/StorageContext';
 import { listPendingReminders } from '@/domain/reminders/showReminders';
 import { useDeviceTimeZone } from '@/hooks/radio/useDeviceTimeZone';
 import { useStations } from '@/hooks/radio/useStations';
 import { useLocale } from '@/hooks/useLocale';
+import { subscribeToForeground } from '@/lib/appState';
 import { showToast } from '@/lib/feedback';
 import { i18n } from '@/lib/i18n';
 import { buildDailyNotification, buildShowNotification } from '@/lib/reminders/buildNotifications';
@@ -35,10 +35,7 @@ function useScheduledNotifications(
     }
 
     scheduleNotifications();
-    const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'active') scheduleNotifications();
-    });
-    return () => subscription.remove();
+    return subscribeToForeground(scheduleNotifications);
   }, [kind, buildNotifications]);
 }
 

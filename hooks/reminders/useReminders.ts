@@ -1,11 +1,10 @@
 import { useStore } from 'zustand';
 
-import { usePersistedStore } from '@/contexts/StorageContext';
+import { usePersistedStore, useStoreUpdater } from '@/contexts/StorageContext';
 import { REMINDER_LEAD_MINUTES } from '@/domain/reminders/showReminders';
 import { useLocale } from '@/hooks/useLocale';
 import { playCommitHaptic, showToast } from '@/lib/feedback';
 import { REMINDERS_STORE, type Reminders } from '@/lib/reminders/reminderStore';
-
 import { useEnsureNotificationPermission } from './useNotificationPermission';
 
 /** The user's reminders and the actions that change them. `useReminderSync` schedules them. */
@@ -13,12 +12,11 @@ export function useReminders() {
   const { t } = useLocale();
   const store = usePersistedStore(REMINDERS_STORE);
   const reminders = useStore(store);
+  const updateStore = useStoreUpdater(REMINDERS_STORE);
   const ensurePermission = useEnsureNotificationPermission();
 
   function saveChanges(changes: Partial<Reminders>) {
-    store
-      .updateState((state) => ({ ...state, ...changes }))
-      .catch(() => showToast(t('common.storageFull')));
+    updateStore((state) => ({ ...state, ...changes }));
   }
 
   const getOtherSlotIds = (slotId: string) =>

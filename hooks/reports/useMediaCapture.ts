@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useOutbox } from '@/contexts/OutboxContext';
 import { MAX_MEDIA_DURATION_SEC, type MediaType } from '@/domain/reports/mediaLimits';
+import { offerSystemSettings } from '@/lib/permissions';
 import { DRAFT_DIRECTORY_NAME } from '@/lib/reports/draftFiles';
 import type { DraftKey } from '@/lib/reports/drafts';
 import { pickMedia, type MediaSource, type PickedMediaType } from '@/lib/reports/pickMedia';
@@ -11,7 +12,6 @@ import {
   prepareRecording,
   type MediaErrorReason,
 } from '@/lib/reports/prepareMedia';
-
 import { useVoiceRecorder } from '../media/useVoiceRecorder';
 
 export type MediaCapture = ReturnType<typeof useMediaCapture>;
@@ -22,7 +22,6 @@ export function useMediaCapture(draftKey: DraftKey) {
   const recorder = useVoiceRecorder();
   const [pendingType, setPendingType] = useState<MediaType>();
   const [errorReason, setErrorReason] = useState<MediaErrorReason>();
-  const [isCameraDenied, setIsCameraDenied] = useState(false);
 
   function runChange(type: MediaType | undefined, changeMedia: () => Promise<void>) {
     setErrorReason(undefined);
@@ -35,13 +34,14 @@ export function useMediaCapture(draftKey: DraftKey) {
   async function attachPickedMedia(type: PickedMediaType, source: MediaSource) {
     // The system's library picker needs no permission.
     if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
-      return setIsCameraDenied(true);
+      void offerSystemSettings('camera');
+      return;
     }
     await drafts.attachPickedMedia(draftKey, () => pickMedia(type, source));
   }
 
   async function attachRecording() {
-    const recording = await recorder.record({
+    const recording = await recorder.captureRecording({
       directoryName: DRAFT_DIRECTORY_NAME,
       maxDurationSec: MAX_MEDIA_DURATION_SEC,
     });
@@ -53,8 +53,6 @@ export function useMediaCapture(draftKey: DraftKey) {
     /** The type that is being picked, recorded or prepared. */
     pendingType,
     errorReason,
-    isCameraDenied,
-    dismissCameraDenial: () => setIsCameraDenied(false),
     pickMedia: (type: PickedMediaType, source: MediaSource) =>
       runChange(type, () => attachPickedMedia(type, source)),
     recordAudio: () => runChange('audio', attachRecording),

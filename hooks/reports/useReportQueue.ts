@@ -1,15 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { collection, limit, query, where, type Firestore } from 'firebase/firestore';
+import { collection, query, where, type Firestore } from 'firebase/firestore';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { reportSchema } from '@/domain/reports/schemas';
 import { fetchCount } from '@/lib/firebase/reads';
 import { PRIVATE_REPORTS_KEY } from '@/lib/reports/queryKeys';
-
 import { usePagedQuery } from '../usePagedQuery';
-
-// A count of up to 1,000 documents costs one read.
-const MAX_QUEUE_COUNT = 1000;
 
 function buildQueueQuery(firestore: Firestore) {
   return query(
@@ -35,7 +31,7 @@ export function useReportQueueCount() {
   const { firestore } = useServices();
   return useQuery({
     queryKey: [...PRIVATE_REPORTS_KEY, 'queueCount'],
-    queryFn: () => fetchCount(query(buildQueueQuery(firestore), limit(MAX_QUEUE_COUNT))),
+    queryFn: () => fetchCount(buildQueueQuery(firestore)),
     staleTime: 0,
   });
 }

@@ -1,6 +1,6 @@
 import { usePersistedStore } from '@/contexts/StorageContext';
 import { useLocale } from '@/hooks/useLocale';
-import { playCommitHaptic, showToast } from '@/lib/feedback';
+import { playCommitHaptic, showStorageFullToast, showToast } from '@/lib/feedback';
 import { excludeItem, type AudioItem } from '@/lib/playback/audioItem';
 import { FAVOURITES_STORE, MAX_FAVOURITE_COUNT } from '@/lib/saved/favourites';
 
@@ -10,7 +10,7 @@ export function useFavouriteActions() {
 
   function updateFavourites(update: (items: AudioItem[]) => AudioItem[]) {
     playCommitHaptic();
-    store.updateState(update).catch(() => showToast(t('common.storageFull')));
+    store.updateState(update).catch(showStorageFullToast);
   }
 
   return {

@@ -8,10 +8,10 @@ import { matchesSermonSearch, type SermonSearch } from '@/domain/sermons/search'
 import { useRemainingSec } from '@/hooks/playback/useSavedPosition';
 import { useNetwork } from '@/hooks/useNetwork';
 import { usePagedQuery, type PagedQueryResult } from '@/hooks/usePagedQuery';
+import { fetchCount } from '@/lib/firebase/reads';
 import {
   buildFilterEntryQuery,
   buildSermonQuery,
-  fetchSermonCount,
   type FilterEntrySearch,
 } from '@/lib/sermons/sermonQueries';
 
@@ -25,12 +25,12 @@ function useNewestSermons({ queryTokens = [], ...facets }: SermonSearch, enabled
   });
 }
 
-/** The number of matches, up to `MAX_SERMON_COUNT`. It costs no read when `list` is complete. */
+/** The number of matches, up to `MAX_DOCUMENT_COUNT`. It costs no read when `list` is complete. */
 function useSermonCount(search: SermonSearch, list: PagedQueryResult<SermonEntry>) {
   const { firestore } = useServices();
   const { data: count } = useQuery({
     queryKey: ['sermonSearchEntries', 'count', search],
-    queryFn: () => fetchSermonCount(buildSermonQuery(firestore, search)),
+    queryFn: () => fetchCount(buildSermonQuery(firestore, search)),
     enabled: list.hasNextPage,
   });
   return list.hasNextPage ? count : list.data?.length;

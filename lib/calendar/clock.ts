@@ -1,6 +1,6 @@
-import { AppState } from 'react-native';
+import { millisecondsInMinute } from 'date-fns/constants';
 
-const MINUTE_MS = 60_000;
+import { subscribeToForeground } from '@/lib/appState';
 
 /**
  * Calls `listener` at the start of every minute. Timers stop in the background, so it is also
@@ -9,7 +9,7 @@ const MINUTE_MS = 60_000;
 export function subscribeToClock(listener: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
   function scheduleTick() {
-    const delayMs = MINUTE_MS - (Date.now() % MINUTE_MS);
+    const delayMs = millisecondsInMinute - (Date.now() % millisecondsInMinute);
     timer = setTimeout(() => {
       scheduleTick();
       listener();
@@ -17,9 +17,9 @@ export function subscribeToClock(listener: () => void): () => void {
   }
 
   scheduleTick();
-  const subscription = AppState.addEventListener('change', listener);
+  const unsubscribe = subscribeToForeground(listener);
   return () => {
     clearTimeout(timer);
-    subscription.remove();
+    unsubscribe();
   };
 }

@@ -1,7 +1,6 @@
 import { dailyEntrySchema, getDailyEntryId, type DailyEntry } from '@/domain/daily/schemas';
 import type { Language } from '@/domain/fields';
-
-import { fetchDocument } from '../firebase/reads';
+import { defineDocumentQuery } from '@/lib/queries';
 import type { CachedQueryDefinition } from '../queries';
 
 // An entry is large and seldom changes, so it is downloaded again less often than other content.
@@ -14,9 +13,7 @@ export function defineEntryQuery(
 ): CachedQueryDefinition<DailyEntry | null> {
   const id = getDailyEntryId(isoDate, language);
   return {
-    queryKey: ['dailyEntries', 'document', id],
-    schema: dailyEntrySchema.nullable(),
-    fetchResult: (firestore) => fetchDocument(firestore, `dailyEntries/${id}`, dailyEntrySchema),
+    ...defineDocumentQuery('dailyEntries', id, dailyEntrySchema),
     staleTime: ENTRY_STALE_TIME_MS,
   };
 }

@@ -2,11 +2,12 @@ import { httpsCallable, type Functions } from 'firebase/functions';
 import type * as z from 'zod';
 
 import type { CallableContract } from '@/domain/callable';
-
 import { assertOnline } from '../network';
 import { raceWithTimeout } from '../timeout';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
+/** For a function that writes hundreds of documents in one call. */
+export const BATCH_TIMEOUT_MS = 60_000;
 
 export async function callFunction<Input extends z.ZodType, Output extends z.ZodType>(
   functions: Functions,

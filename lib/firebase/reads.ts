@@ -5,13 +5,14 @@ import {
   getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
+  limit,
+  query,
   type Firestore,
   type Query,
 } from 'firebase/firestore';
 import type * as z from 'zod';
 
 import { parseDocument, parseDocuments } from '@/domain/documents';
-
 import { awaitServerResponse } from './connection';
 
 /** Resolves to `null` when the document is missing or invalid. */
@@ -32,8 +33,12 @@ export async function fetchDocuments<Item>(
   return parseDocuments(snapshot.docs, schema);
 }
 
-/** Billed as one read per 1,000 matches, so give `source` a limit where it can grow. */
+/** Firestore bills a count of up to this many documents as one read. */
+export const MAX_DOCUMENT_COUNT = 1000;
+
+/** The number of matches, up to `MAX_DOCUMENT_COUNT`. */
 export async function fetchCount(source: Query): Promise<number> {
-  const snapshot = await awaitServerResponse(source.firestore, getCountFromServer(source));
+  const request = getCountFromServer(query(source, limit(MAX_DOCUMENT_COUNT)));
+  const snapshot = await awaitServerResponse(source.firestore, request);
   return snapshot.data().count;
 }

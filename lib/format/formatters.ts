@@ -1,4 +1,5 @@
 import type { Day } from 'date-fns';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { arEG } from 'date-fns/locale/ar-EG';
@@ -7,7 +8,6 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { shapeDigits } from '@/domain/digits';
 import type { Language } from '@/domain/fields';
-
 import { i18n } from '../i18n';
 import { formatNumber, formatPosition } from './numbers';
 
@@ -18,14 +18,12 @@ const DATE_PATTERNS = {
   weekdayAndDate: 'EEEE d MMMM',
   date: 'd MMMM y',
   weekday: 'EEEE',
-  shortWeekday: 'EEE',
   time: 'H:mm',
 };
 
 // The mark makes each part keep its order when a part in the other script stands beside it.
 const DIRECTION_MARKS = { ar: '\u200F', en: '' };
 
-const MINUTE_MS = 60_000;
 const MEGABYTE = 1_000_000;
 
 /** Formats values for display in `language`, in the device's time zone. */
@@ -49,7 +47,7 @@ function createFormatters(language: Language) {
 
     formatTimeAgo(instant: Date) {
       const now = new Date();
-      if (now.getTime() - instant.getTime() < MINUTE_MS) return t('common.justNow');
+      if (now.getTime() - instant.getTime() < millisecondsInMinute) return t('common.justNow');
       return shapeDigits(formatDistanceStrict(instant, now, { locale, addSuffix: true }), language);
     },
 

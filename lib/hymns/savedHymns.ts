@@ -1,8 +1,7 @@
-import { File, Paths } from 'expo-file-system';
 import * as z from 'zod';
 
 import { hymnEntrySchema, type HymnEntry } from '@/domain/hymns/catalogue';
-
+import { deleteIfExists, getDocumentFile } from '@/lib/media/documentFiles';
 import type { StoreDefinition } from '../storage/deviceStorage';
 import { decodeValue, encodeValue } from '../storage/envelope';
 import { hymnDetailSchema, type HymnDetail } from './hymnDetail';
@@ -14,14 +13,14 @@ export const SAVED_HYMNS_STORE: StoreDefinition<HymnEntry[]> = {
   initialState: [],
 };
 
-function openHymnFile(hymnId: string): File {
-  return new File(Paths.document, 'hymns', `${hymnId}.json`);
+function getHymnFile(hymnId: string) {
+  return getDocumentFile(`hymns/${hymnId}.json`);
 }
 
 /** Returns `undefined` when the file is missing or corrupt. */
 export function readHymnFile(hymnId: string): HymnDetail | undefined {
   try {
-    return decodeValue(openHymnFile(hymnId).textSync(), hymnDetailSchema);
+    return decodeValue(getHymnFile(hymnId).textSync(), hymnDetailSchema);
   } catch {
     return undefined;
   }
@@ -30,10 +29,10 @@ export function readHymnFile(hymnId: string): HymnDetail | undefined {
 /** Returns false when the file cannot be written, in which case an earlier copy is kept. */
 export function writeHymnFile(detail: HymnDetail): boolean {
   try {
-    const temporaryFile = new File(Paths.document, 'hymns', 'hymn.tmp');
+    const temporaryFile = getDocumentFile('hymns/hymn.tmp');
     temporaryFile.create({ intermediates: true, overwrite: true });
     temporaryFile.write(encodeValue(detail));
-    temporaryFile.moveSync(openHymnFile(detail.hymn.id), { overwrite: true });
+    temporaryFile.moveSync(getHymnFile(detail.hymn.id), { overwrite: true });
     return true;
   } catch {
     return false;
@@ -41,6 +40,5 @@ export function writeHymnFile(detail: HymnDetail): boolean {
 }
 
 export function deleteHymnFile(hymnId: string): void {
-  const file = openHymnFile(hymnId);
-  if (file.exists) file.delete();
+  deleteIfExists(getHymnFile(hymnId));
 }

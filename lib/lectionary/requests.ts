@@ -8,10 +8,8 @@ import {
   type FillRange,
 } from '@/domain/lectionary/contracts';
 import type { LectionaryFile } from '@/domain/lectionary/parseLectionaryFile';
-
+import { BATCH_TIMEOUT_MS } from '@/lib/firebase/callFunction';
 import { callFunction } from '../firebase/callFunction';
-
-const BATCH_TIMEOUT_MS = 60_000;
 
 type ProgressListener = (fraction: number) => void;
 

@@ -8,12 +8,8 @@ import {
   type MessageCollection,
 } from '@/domain/forums/discussion';
 import { messageSchema, type Message } from '@/domain/forums/schemas';
-
 import { PAGE_SIZE } from '../firebase/paging';
 import { fetchCount, fetchDocuments } from '../firebase/reads';
-
-// A count of up to 1,000 documents costs one read.
-const MAX_COUNT = 1000;
 
 export interface FlaggedMessage extends Message, Discussion {
   flagCount: number;
@@ -25,13 +21,11 @@ const FLAGGED_SCHEMAS: Record<MessageCollection, z.ZodType<FlaggedMessage>> = {
   posts: flaggedSchema
     .extend({ threadId: idSchema })
     .transform((post) => ({ ...post, collectionName: 'posts', parentId: post.threadId })),
-  comments: flaggedSchema
-    .extend({ reportId: idSchema })
-    .transform((comment) => ({
-      ...comment,
-      collectionName: 'comments',
-      parentId: comment.reportId,
-    })),
+  comments: flaggedSchema.extend({ reportId: idSchema }).transform((comment) => ({
+    ...comment,
+    collectionName: 'comments',
+    parentId: comment.reportId,
+  })),
 };
 
 function queryFlagged(firestore: Firestore, collectionName: MessageCollection) {
@@ -53,9 +47,7 @@ export async function fetchFlaggedMessages(firestore: Firestore): Promise<Flagge
 
 export async function fetchFlaggedCount(firestore: Firestore): Promise<number> {
   const counts = await Promise.all(
-    MESSAGE_COLLECTIONS.map((name) =>
-      fetchCount(query(queryFlagged(firestore, name), limit(MAX_COUNT))),
-    ),
+    MESSAGE_COLLECTIONS.map((name) => fetchCount(queryFlagged(firestore, name))),
   );
   return counts.reduce((sum, count) => sum + count);
 }

@@ -1,7 +1,7 @@
 import { UNKNOWN_DURATION_SEC } from '@/domain/feeds/duration';
 import { getLocalizedName, getLocalizedTitle } from '@/domain/localization';
-import type { Episode, ScheduleSlot } from '@/domain/radio/schemas';
-
+import { findSlotOnAir } from '@/domain/radio/schedule';
+import type { Episode } from '@/domain/radio/schemas';
 import { buildLocalizedText, type AudioItem } from '../playback/audioItem';
 import type { ListedStation } from './stations';
 
@@ -13,8 +13,9 @@ function getStationFields(station: ListedStation) {
   };
 }
 
-/** The live stream, titled by `slotOnAir` or, in a gap of the schedule, by the station's name. */
-export function toStationItem(station: ListedStation, slotOnAir?: ScheduleSlot): AudioItem {
+/** The live stream, titled by the show on air or, in a schedule gap, by the station's name. */
+export function buildStationItem(station: ListedStation, now: Date): AudioItem {
+  const slotOnAir = findSlotOnAir(station.slots, station.timeZone, now);
   const fields = getStationFields(station);
   const title = slotOnAir
     ? buildLocalizedText((language) => getLocalizedTitle(slotOnAir, language))
@@ -22,7 +23,7 @@ export function toStationItem(station: ListedStation, slotOnAir?: ScheduleSlot):
   return { ...fields, kind: 'station', id: station.id, url: station.streamUrl, title };
 }
 
-export function toEpisodeItem(episode: Episode, station: ListedStation): AudioItem {
+export function buildEpisodeItem(episode: Episode, station: ListedStation): AudioItem {
   return {
     ...getStationFields(station),
     kind: 'episode',

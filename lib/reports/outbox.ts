@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
-import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 import { submitReportContract } from '@/domain/reports/contracts';
 import { REPORT_CONTENT_TYPES } from '@/domain/reports/mediaLimits';
 import { reportFieldsSchema, type Report } from '@/domain/reports/schemas';
-
+import { subscribeToForeground } from '@/lib/appState';
+import { hasNewLink } from '@/lib/network';
 import { getErrorReason } from '../errors';
 import { callFunction } from '../firebase/callFunction';
 import { FileMissingError, UploadCancelledError } from '../media/mediaStore';
@@ -53,17 +53,14 @@ export class Outbox {
   startSending(userId: string): () => void {
     this.userId = userId;
     const unsubscribeFromNetwork = networkStore.subscribe((state, previousState) => {
-      const isNewLink = !previousState.isOnline || previousState.isWifi !== state.isWifi;
-      if (state.isOnline && isNewLink) void this.sendPendingDrafts();
+      if (hasNewLink(state, previousState)) void this.sendPendingDrafts();
     });
-    const appStateSubscription = AppState.addEventListener('change', (status) => {
-      if (status === 'active') void this.sendPendingDrafts();
-    });
+    const unsubscribeFromForeground = subscribeToForeground(() => void this.sendPendingDrafts());
     void this.sendPendingDrafts();
 
     return () => {
       unsubscribeFromNetwork();
-      appStateSubscription.remove();
+      unsubscribeFromForeground();
       for (const draft of this.drafts.listDrafts(userId)) this.cancelUpload(draft);
       this.userId = undefined;
       this.activity.setState({ sentReports: [] }, true);

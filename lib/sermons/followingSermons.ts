@@ -8,13 +8,13 @@ import {
   type Sermon,
 } from '@/domain/sermons/schemas';
 import { getSeriesSortKey } from '@/domain/sermons/sortKeys';
-
+import { fetchCount, MAX_DOCUMENT_COUNT } from '@/lib/firebase/reads';
 import { fetchDocument, fetchDocuments } from '../firebase/reads';
 import { FORMATTERS } from '../format/formatters';
 import { i18n } from '../i18n';
 import { buildLocalizedText, type AudioItem } from '../playback/audioItem';
 import { buildSermonItem } from './buildSermonItem';
-import { buildSermonQuery, fetchSermonCount, MAX_SERMON_COUNT } from './sermonQueries';
+import { buildSermonQuery } from './sermonQueries';
 
 function fetchSermon(firestore: Firestore, item: AudioItem) {
   return fetchDocument(firestore, `sermons/${item.id}`, sermonSchema);
@@ -28,8 +28,8 @@ async function fetchSeriesPosition(firestore: Firestore, sermon: Sermon) {
   const parts = buildSeriesQuery(firestore, sermon);
   const [series, partNumber, partCount] = await Promise.all([
     fetchDocument(firestore, `series/${sermon.seriesId}`, seriesSchema),
-    fetchSermonCount(query(parts, endAt(getSeriesSortKey(sermon)))),
-    fetchSermonCount(parts),
+    fetchCount(query(parts, endAt(getSeriesSortKey(sermon)))),
+    fetchCount(parts),
   ]);
   return { series, partNumber, partCount };
 }
@@ -40,7 +40,7 @@ function buildCaption({ series, partNumber, partCount }: SeriesPosition) {
   return buildLocalizedText((language) =>
     FORMATTERS[language].joinDetails(
       getLocalizedName(series ?? {}, language),
-      partCount < MAX_SERMON_COUNT &&
+      partCount < MAX_DOCUMENT_COUNT &&
         i18n.getFixedT(language)('sermons.series.partOfCount', { partNumber, partCount }),
     ),
   );

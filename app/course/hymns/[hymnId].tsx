@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { HymnFallback } from '@/components/hymns/HymnFallback';
+import { MissingHymn } from '@/components/hymns/MissingHymn';
 import { StackScreen } from '@/components/navigation';
 import { HymnPractice } from '@/components/practice/HymnPractice';
 import { useHymnDetail } from '@/hooks/hymns/useHymnDetail';
@@ -14,7 +14,7 @@ export default function PracticeScreen() {
   if (query.data) return <HymnPractice key={hymnId} detail={query.data} initialTab={tab} />;
   return (
     <StackScreen title={t('practice.course')}>
-      <HymnFallback query={query} />
+      <MissingHymn query={query} />
     </StackScreen>
   );
 }

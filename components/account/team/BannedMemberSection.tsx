@@ -1,32 +1,21 @@
 import {
-  Button,
   IconButton,
   ListGroup,
   ListItem,
+  NextPageButton,
   QueryContent,
   Section,
   SkeletonRows,
 } from '@/components/ui';
 import type { User } from '@/domain/account/user';
-import { useBannedMembers, useUnbanMember } from '@/hooks/account/useTeam';
+import { useBannedMembers, useTeamActions } from '@/hooks/account/useTeam';
 import { useLocale } from '@/hooks/useLocale';
-import { requestConfirmation } from '@/lib/feedback';
-
 import { Avatar } from '../Avatar';
 
 function BannedMemberRow({ member }: { member: User }) {
   const { t, formatDate } = useLocale();
-  const unban = useUnbanMember(member);
   const name = member.deletionRequestedAt ? t('account.deletedUser') : member.displayName;
-
-  async function confirmUnban() {
-    const isConfirmed = await requestConfirmation({
-      title: t('account.team.banned.confirmTitle', { name }),
-      message: t('account.team.banned.confirmMessage'),
-      confirmLabel: t('account.team.banned.confirm'),
-    });
-    if (isConfirmed) unban.mutate();
-  }
+  const { unbanMember, isPending } = useTeamActions(member.id, name);
 
   return (
     <ListItem
@@ -41,9 +30,9 @@ function BannedMemberRow({ member }: { member: User }) {
             icon="lock-open-outline"
             variant="tinted"
             label={t('account.team.banned.unban', { name })}
-            isBusy={unban.isPending}
-            disabled={unban.isPending}
-            onPress={confirmUnban}
+            isBusy={isPending}
+            disabled={isPending}
+            onPress={unbanMember}
           />
         )
       }
@@ -73,14 +62,7 @@ export function BannedMemberSection() {
           </ListGroup>
         )}
       </QueryContent>
-      {query.hasNextPage && (
-        <Button
-          variant="secondary"
-          label={t(query.isFetchNextPageError ? 'common.couldNotLoadRetry' : 'common.showMore')}
-          isBusy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <NextPageButton query={query} />
     </Section>
   );
 }

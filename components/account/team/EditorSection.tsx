@@ -3,28 +3,16 @@ import { useState } from 'react';
 import { Button, IconButton, ListGroup, ListItem, Section, Sheet } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import type { User } from '@/domain/account/user';
-import { useGrantEditor, useRevokeEditor } from '@/hooks/account/useTeam';
+import { useGrantEditor, useTeamActions } from '@/hooks/account/useTeam';
 import { useLocale } from '@/hooks/useLocale';
-import { requestConfirmation } from '@/lib/feedback';
-
 import { Avatar } from '../Avatar';
 import { EmailForm } from '../EmailForm';
 
 function EditorRow({ editor, isLastEditor }: { editor: User; isLastEditor: boolean }) {
   const { t, formatDate, joinDetails } = useLocale();
   const isOwnAccount = useSession().userId === editor.id;
-  const revocation = useRevokeEditor(editor);
   const name = editor.displayName;
-
-  async function confirmRevocation() {
-    const isConfirmed = await requestConfirmation({
-      title: t('account.team.revoke.title', { name }),
-      message: t(isOwnAccount ? 'account.team.revoke.ownMessage' : 'account.team.revoke.message'),
-      confirmLabel: t('account.team.revoke.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) revocation.mutate();
-  }
+  const { revokeEditor, isPending } = useTeamActions(editor.id, name);
 
   return (
     <ListItem
@@ -40,9 +28,9 @@ function EditorRow({ editor, isLastEditor }: { editor: User; isLastEditor: boole
             icon="remove-circle-outline"
             color="danger"
             label={t('account.team.revoke.action', { name })}
-            isBusy={revocation.isPending}
-            disabled={revocation.isPending}
-            onPress={confirmRevocation}
+            isBusy={isPending}
+            disabled={isPending}
+            onPress={() => revokeEditor(isOwnAccount)}
           />
         )
       }

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { ActivityIndicator, Keyboard } from 'react-native';
 
-import { PermissionDeniedSheet } from '@/components/media/PermissionDeniedSheet';
 import { RecorderCard } from '@/components/media/RecorderCard';
 import { ListGroup, ListItem } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -11,7 +10,6 @@ import { useLocale } from '@/hooks/useLocale';
 import { requestConfirmation } from '@/lib/feedback';
 import type { DraftMedia } from '@/lib/reports/drafts';
 import type { PickedMediaType } from '@/lib/reports/pickMedia';
-
 import { DraftMediaPreview } from './DraftMediaPreview';
 import { MediaSourceSheet } from './MediaSourceSheet';
 import { MediaTypeButtons } from './MediaTypeButtons';
@@ -67,16 +65,6 @@ export function MediaField({ media, capture }: { media?: DraftMedia; capture: Me
           onClose={() => setSourceSheetType(undefined)}
         />
       )}
-      <PermissionDeniedSheet
-        permission="camera"
-        isOpen={capture.isCameraDenied}
-        onClose={capture.dismissCameraDenial}
-      />
-      <PermissionDeniedSheet
-        permission="microphone"
-        isOpen={recorder.isPermissionDenied}
-        onClose={recorder.dismissPermissionDenial}
-      />
     </>
   );
 }

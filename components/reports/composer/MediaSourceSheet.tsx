@@ -5,7 +5,6 @@ import { Linking } from 'react-native';
 import { Banner, OptionSheet, Text } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import type { MediaSource, PickedMediaType } from '@/lib/reports/pickMedia';
-
 import { MEDIA_ICONS } from '../mediaIcons';
 
 interface MediaSourceSheetProps {
@@ -47,8 +46,8 @@ export function MediaSourceSheet({ type, onSelect, onClose }: MediaSourceSheetPr
         isCameraDenied ? (
           <Banner
             icon="lock-closed-outline"
-            title={t('reports.permissions.camera.title')}
-            message={t('reports.permissions.camera.message')}
+            title={t('common.permissions.camera.title')}
+            message={t('common.permissions.camera.message')}
           />
         ) : (
           <Text variant="secondary" color="textMuted">

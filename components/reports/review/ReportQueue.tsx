@@ -5,7 +5,6 @@ import { PagedList } from '@/components/navigation';
 import { EmptyState, ListItem } from '@/components/ui';
 import { useReportQueue } from '@/hooks/reports/useReportQueue';
 import { useLocale } from '@/hooks/useLocale';
-
 import { MEDIA_ICONS } from '../mediaIcons';
 
 export function ReportQueue() {
@@ -33,7 +32,7 @@ export function ReportQueue() {
           icon="checkmark-done-outline"
           title={t('reports.queue.empty.title')}
           message={t('reports.queue.empty.message')}
-          action={{ label: t('reports.queue.empty.action'), onPress: query.refetch }}
+          action={{ label: t('common.checkAgain'), onPress: query.refetch }}
         />
       }
     />

@@ -1,5 +1,4 @@
 import type { AudioItem } from '@/lib/playback/audioItem';
-
 import type { SeedContext } from '../../seed/seedContext';
 import type { Scene, SceneControls } from '../scene';
 
@@ -180,7 +179,7 @@ export const scenes: Scene[] = [
     getStores: buildLibraryStores,
     async prepare({ goOffline, pressControl, t }) {
       await goOffline();
-      await pressControl(t('saved.edit'));
+      await pressControl(t('common.edit'));
     },
   },
   { name: 'saved-downloads', path: SAVED_PATH, getStores: buildDownloadStores },

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { getErrorCode, getErrorMessageKey, getErrorReason } from '@/lib/errors';
+import { getAccountErrorKey } from '@/lib/account/accountErrors';
+import { getErrorCode, getErrorReason } from '@/lib/errors';
 import { playCommitHaptic, requestConfirmation, showToast } from '@/lib/feedback';
-
-import { useLocale } from '../useLocale';
+import { useLocale } from './useLocale';
 
 interface Action {
   confirmation?: Parameters<typeof requestConfirmation>[0];
@@ -12,12 +12,13 @@ interface Action {
 }
 
 function getActionErrorKey(error: Error) {
-  if (getErrorReason(error) === 'isEditor') return 'moderation.ban.isEditor';
-  if (getErrorCode(error) === 'functions/not-found') return 'moderation.alreadyDeleted';
-  return getErrorMessageKey(error);
+  const reason = getErrorReason(error);
+  if (reason === 'isEditor') return 'moderation.ban.isEditor';
+  if (!reason && getErrorCode(error) === 'functions/not-found') return 'moderation.alreadyDeleted';
+  return getAccountErrorKey(error);
 }
 
-/** Runs a moderation action after its confirmation, and reports the outcome in a toast. */
+/** Sends a request after its confirmation, and reports the outcome in a toast. */
 export function useConfirmedAction() {
   const { t } = useLocale();
   const { mutate, isPending } = useMutation({
