@@ -62,8 +62,7 @@ service cloud.firestore {
         'sermons', 'speakers', 'stationSchedules', 'stations', 'topics'
       ];
       allow read: if collection in [
-        'contactMessages', 'editorSearchEntries', 'feeds', 'imports', 'lectionaryStatus',
-        'streamChecks'
+        'contactMessages', 'editorSearchEntries', 'feeds', 'lectionaryStatus', 'streamChecks'
       ] && isEditor();
     }
 

@@ -28,9 +28,8 @@ export const entryDetailsSchema = z
 
 /**
  * A document of `editorSearchEntries`, which lists and searches every content type but daily
- * entries and sermons, whose public entries serve editors too.
- * Queries filter on `contentType`, `parentId` and
- * `tokens.TOKEN`, and the id gives the order.
+ * entries and sermons, whose public entries serve editors too. Queries filter on `contentType`,
+ * `parentId` and `tokens.TOKEN`, and the id gives the order.
  */
 export const editorEntrySchema = z.object({
   id: z.string(),

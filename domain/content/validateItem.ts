@@ -12,6 +12,9 @@ import { findText } from './editorEntry';
 import { isAcceptedMediaUrl, listMediaUrls } from './mediaUrls';
 import { RefusalError } from './refusal';
 
+// Firestore refuses a document over 1 MiB. Only a daily entry's readings can add up to that.
+const MAX_DAILY_ENTRY_BYTES = 1_000_000;
+
 const FEED_TARGET_FIELDS: Record<string, string[]> = {
   news: ['section'],
   sermons: ['speakerId', 'topic', 'seriesId'],
@@ -84,6 +87,12 @@ export function validateItem<Type extends ContentType>(
   }
   for (const field of FEED_TARGET_FIELDS[String(record.target)] ?? []) {
     if (record[field] === undefined) throw new RefusalError('required', field);
+  }
+  if (
+    contentType === 'dailyEntries' &&
+    new TextEncoder().encode(JSON.stringify(item)).length > MAX_DAILY_ENTRY_BYTES
+  ) {
+    throw new RefusalError('tooLong', 'readings');
   }
   if (isPublishedReport(record)) throw new RefusalError('publishedReport');
   return item;

@@ -7,8 +7,8 @@ export const IMPORT_BATCH_LIMITS = { maxItemCount: 500, maxJsonLength: 1_000_000
 
 const importRowSchema = z.object({
   rowNumber: z.int(),
-  /** Identifies the item when `fields` has no id. */
-  key: z.string(),
+  /** Another row of the file, possibly in another batch, has the same key fields. */
+  isKeyShared: z.boolean(),
   /** `null` clears a field. A field that is left out keeps its stored value. */
   fields: z.record(z.string(), z.unknown()),
 });

@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { RefusalError } from '../content/refusal';
 import { toAsciiDigits } from '../digits';
 import { isoDateSchema } from '../fields';
+import { MONTH_NAME_PATTERNS } from '../monthNames';
 import { foldText } from '../search/foldText';
 import { toInstant } from '../timeZone';
 
@@ -12,20 +13,9 @@ export type DateOrder = 'dayFirst' | 'monthFirst' | 'unknown';
 /** The zone of a time without an offset. It is fixed, so that every device imports the same. */
 const DEFAULT_TIME_ZONE = 'Africa/Cairo';
 
-const MONTH_NAMES = [
-  /\bjan|يناير|كانون الثاني/,
-  /\bfeb|فبراير|شباط/,
-  /\bmar|مارس|اذار/,
-  /\bapr|ابريل|نيسان/,
-  /\bmay|مايو|ايار/,
-  /\bjun|يوني|حزيران/,
-  /\bjul|يولي|تموز/,
-  /\baug|اغسطس|(^| )اب /,
-  /\bsep|سبتمبر|ايلول/,
-  /\boct|اكتوبر|تشرين الاول/,
-  /\bnov|نوفمبر|تشرين الثاني/,
-  /\bdec|ديسمبر|كانون الاول/,
-];
+const MONTH_NAMES = MONTH_NAME_PATTERNS.map(
+  (names) => new RegExp(`(^|[ \\d])(${names})($|[ \\d])`),
+);
 
 const YEAR_FIRST = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$|^(\d{4})(\d\d)(\d\d)$/;
 const YEAR_LAST = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d\d)$/;
@@ -99,10 +89,11 @@ function matchTime(cell: string) {
   const [, hourText, minuteText, secondText = '0', period, zone] = match;
   const isAfternoon = period !== undefined && /pm|م/i.test(period);
   const hours = period ? (Number(hourText) % 12) + (isAfternoon ? 12 : 0) : Number(hourText);
-  if (hours > 24 || Number(minuteText) > 59) throw new RefusalError('invalid');
+  const minutes = Number(minuteText);
+  if (minutes > 59 || hours * 60 + minutes > 24 * 60) throw new RefusalError('invalid');
   return {
     hours,
-    minutes: Number(minuteText),
+    minutes,
     milliseconds: Math.round(Number(secondText) * 1000),
     zone,
   };

@@ -1,4 +1,9 @@
-import { HttpsError, onCall, type CallableRequest } from 'firebase-functions/https';
+import {
+  HttpsError,
+  onCall,
+  type CallableOptions,
+  type CallableRequest,
+} from 'firebase-functions/https';
 import * as z from 'zod';
 
 import { userSchema, type User } from '@/domain/account/user';
@@ -55,8 +60,9 @@ export function defineCallable<Input extends z.ZodType, Output extends z.ZodType
     input: z.output<Input>,
     caller: Caller,
   ) => Promise<z.output<Output>>,
+  options: Pick<CallableOptions, 'memory' | 'timeoutSeconds'> = {},
 ) {
-  const callable = onCall(async (request) => {
+  const callable = onCall(options, async (request) => {
     const context = getContext();
     const caller = await authorize(context, request.auth);
     const input = contract.input.safeParse(request.data);

@@ -6,12 +6,12 @@ import { createAccountFunctions } from './account';
 import { createContactFunctions } from './contact';
 import { createContentFunctions } from './content';
 import { createDailyFunctions } from './daily';
-import { createEditorFunctions } from './editor';
 import { createForumFunctions } from './forums';
 import { createMediaFunctions } from './media';
 import { createModerationFunctions } from './moderation';
 import { createNewsFunctions } from './news';
 import { createPageFunctions } from './pages';
+import { createRadioFunctions } from './radio';
 import { createReportFunctions } from './reports';
 import { getAdminClients, type Dependencies, type ServerContext } from './serverContext';
 
@@ -35,12 +35,12 @@ export function createFunctions(
     ...createContactFunctions(getContext),
     ...createContentFunctions(getContext),
     ...createDailyFunctions(getContext),
-    ...createEditorFunctions(getContext),
     ...createForumFunctions(getContext),
     ...createMediaFunctions(getContext),
     ...createModerationFunctions(getContext),
     ...createNewsFunctions(getContext),
     ...createPageFunctions(getContext),
+    ...createRadioFunctions(getContext),
     ...createReportFunctions(getContext),
   };
 }

@@ -39,14 +39,15 @@ const EDITOR_COLLECTIONS = [
   'contactMessages',
   'editorSearchEntries',
   'feeds',
-  'imports',
   'lectionaryStatus',
   'streamChecks',
 ];
 const SERVER_ONLY_COLLECTIONS = [
+  'contentKeys',
   'dailyEntryHashes',
   'deletedContent',
   'feedStates',
+  'lectionarySources',
   'mediaRecords',
   'reportQuotas',
   'unnamed',

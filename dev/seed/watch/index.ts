@@ -1,5 +1,5 @@
 import { writeContent } from '@/functions/src/content/writeContent';
-import { checkStreams } from '@/functions/src/editor/checkStreams';
+import { checkStreams } from '@/functions/src/radio/checkStreams';
 
 import type { SeedContext } from '../seedContext';
 import { MOVIES } from './movies';

@@ -13,6 +13,7 @@ test.each([
   '٣١\u200F/١٢\u200F/٢٠٢٠',
   '31 Dec 20',
   '31-Dec-2020',
+  '31Dec2020',
   'Thursday, December 31st, 2020',
   '31 ديسمبر 2020',
   '31 كانون الأول 2020',
@@ -54,6 +55,10 @@ test.each([
   ['2027-01-09', '2027-01-09T10:00:00.000Z'],
 ])('the time %s is the instant %s', (cell, expected) => {
   expect(parseDateTime(cell, 'unknown')).toBe(expected);
+});
+
+test('a time after 24:00 is invalid', () => {
+  expect(() => parseDateTime('2027-01-09 24:30', 'unknown')).toThrow('reason invalid');
 });
 
 test('any exported instant reads back unchanged', () => {

@@ -1,4 +1,4 @@
-import { drainQuery } from '../moderation/drainQuery';
+import { drainQuery } from '../firestore/drainQuery';
 import { purgeDiscussions } from '../moderation/purgeDiscussions';
 import { purgeReports } from '../reports/purgeReports';
 import type { ServerContext } from '../serverContext';

@@ -1,6 +1,5 @@
-import type { DocumentReference, Firestore, SetOptions } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { splitIntoChunks } from '@/domain/collections';
 import type { ContentItem, ContentRecord, ContentType } from '@/domain/content/contentTypes';
 
 import { DAILY_PROJECTIONS } from '../daily/projections';
@@ -8,11 +7,9 @@ import { HYMN_PROJECTIONS } from '../hymns/projections';
 import { NEWS_PROJECTIONS } from '../news/projections';
 import { RADIO_PROJECTIONS } from '../radio/projections';
 import { SERMON_PROJECTIONS } from '../sermons/projections';
+import { projectContentKey } from './contentKeys';
 import { projectEditorEntry } from './editorEntries';
 import type { ContentChange, DocumentWrite, Projection } from './projection';
-
-/** Keeps a commit, with the index entries of its search tokens, under Firestore's 10 MiB. */
-const MAX_WRITES_PER_COMMIT = 400;
 
 const PROJECTIONS: { [Type in ContentType]?: Projection<ContentItem<Type>> } = {
   ...DAILY_PROJECTIONS,
@@ -24,12 +21,6 @@ const PROJECTIONS: { [Type in ContentType]?: Projection<ContentItem<Type>> } = {
 
 /** A feed would import a deleted item of these types again, so its id is remembered. */
 const FEED_CONTENT_TYPES: ContentType[] = ['newsItems', 'sermons', 'episodes'];
-
-/** A batch or a transaction. */
-interface Writer {
-  set(reference: DocumentReference, data: object, options: SetOptions): unknown;
-  delete(reference: DocumentReference): unknown;
-}
 
 function listItemWrites(
   contentType: ContentType,
@@ -49,22 +40,10 @@ function listItemWrites(
   return writes;
 }
 
-function applyWrites(firestore: Firestore, writer: Writer, writes: DocumentWrite[]): void {
-  for (const write of writes) {
-    const reference = firestore.doc(write.path);
-    if (write.operation === 'delete') writer.delete(reference);
-    else writer.set(reference, write.data, { merge: write.operation === 'merge' });
-  }
-}
-
-/**
- * Adds `changes` and their derived documents to `writer`. Derived documents that do not fit in one
- * commit, as when a speaker with thousands of sermons is renamed, are committed first, so that
- * after a failure the item is unchanged and saving it again completes them.
- */
+/** Adds `changes` and their derived documents to `transaction`. */
 export async function stageChanges<Type extends ContentType>(
   firestore: Firestore,
-  writer: Writer,
+  transaction: Transaction,
   contentType: Type,
   changes: ContentChange<ContentItem<Type>>[],
 ): Promise<void> {
@@ -72,14 +51,13 @@ export async function stageChanges<Type extends ContentType>(
     ...changes.flatMap((change) => [
       ...listItemWrites(contentType, change),
       ...projectEditorEntry(contentType, change),
+      ...projectContentKey(contentType, change),
     ]),
     ...((await PROJECTIONS[contentType]?.(firestore, changes)) ?? []),
   ];
-  const [stagedWrites = [], ...overflowChunks] = splitIntoChunks(writes, MAX_WRITES_PER_COMMIT);
-  for (const chunk of overflowChunks) {
-    const batch = firestore.batch();
-    applyWrites(firestore, batch, chunk);
-    await batch.commit();
+  for (const write of writes) {
+    const reference = firestore.doc(write.path);
+    if (write.operation === 'delete') transaction.delete(reference);
+    else transaction.set(reference, write.data, { merge: write.operation === 'merge' });
   }
-  applyWrites(firestore, writer, stagedWrites);
 }

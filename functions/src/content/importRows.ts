@@ -1,39 +1,21 @@
-import type { Firestore } from 'firebase-admin/firestore';
-
-import type { ContentItem, ContentType } from '@/domain/content/contentTypes';
-import { getNameKey } from '@/domain/content/editorEntry';
-import { catchRefusal } from '@/domain/content/refusal';
-import { resolveItemId, validateItem } from '@/domain/content/validateItem';
+import { RefusalError } from '@/domain/content/refusal';
+import { validateItem } from '@/domain/content/validateItem';
 import { idSchema } from '@/domain/fields';
-import type { ImportRequest, ImportResult, ImportRow } from '@/domain/imports/contract';
+import type { ImportRequest, ImportResult, RowRefusal } from '@/domain/imports/contract';
+import { convertRows } from '@/domain/imports/convertRows';
 
 import type { ServerContext } from '../serverContext';
 import { getServerFields, haveSameContent } from './compareItems';
-import { createIdFromKey, loadNameDirectory } from './nameDirectory';
+import { createIdResolver } from './idResolver';
 import { createReferenceResolver, writeMissingItems, type MissingItem } from './referenceResolver';
 import { createOverlapCheck } from './scheduleOverlaps';
 import { readContent, writeContent } from './writeContent';
 
-/** A row of these types updates the item of the same name, even one that was typed in the app. */
-const UNIQUELY_NAMED_TYPES: ContentType[] = [
-  'speakers',
-  'topics',
-  'series',
-  'seasons',
-  'stations',
-  'channels',
-  'forums',
-];
-
-async function assignIds(firestore: Firestore, contentType: ContentType, rows: ImportRow[]) {
-  const names = UNIQUELY_NAMED_TYPES.includes(contentType) ? rows.map((row) => row.key) : [];
-  const findIds = await loadNameDirectory(firestore, contentType, names);
-  return rows.map((row) => {
-    const id = String(
-      row.fields.id ?? findIds(row.key)[0] ?? createIdFromKey(getNameKey(contentType, row.key)),
-    );
-    return { ...row, id: resolveItemId(contentType, { ...row.fields, id }) };
-  });
+/** Of several spellings of one name, the first is kept. */
+function deduplicateItems(items: MissingItem[]): MissingItem[] {
+  const itemsById = new Map<string, MissingItem>();
+  for (const item of items) itemsById.set(item.id, itemsById.get(item.id) ?? item);
+  return [...itemsById.values()];
 }
 
 /** Checks one batch of rows and, unless it is a dry run, stores those that are new or changed. */
@@ -41,59 +23,49 @@ export async function importRows(
   { firestore, acceptedMediaOrigins }: Pick<ServerContext, 'firestore' | 'acceptedMediaOrigins'>,
   { contentType, rows, isDryRun }: ImportRequest,
 ): Promise<ImportResult> {
-  const identifiedRows = await assignIds(firestore, contentType, rows);
-  const validIds = identifiedRows
-    .map(({ id }) => id)
-    .filter((id) => idSchema.safeParse(id).success);
-  const [storedItems, resolveReferences, assertNoOverlap] = await Promise.all([
-    readContent(firestore, contentType, validIds),
-    createReferenceResolver(firestore, contentType, rows),
-    createOverlapCheck(firestore, contentType),
-  ]);
+  const refusals: RowRefusal[] = [];
 
-  const result: ImportResult = {
-    newRowNumbers: [],
-    changedRowNumbers: [],
-    unchangedCount: 0,
-    refusals: [],
-    addedNames: [],
-  };
-  const changedItemsById = new Map<string, ContentItem<ContentType>>();
-  const missingItemsById = new Map<string, MissingItem>();
+  const resolveReferences = await createReferenceResolver(firestore, contentType, rows);
+  const resolvedRows = convertRows(rows, refusals, resolveReferences);
 
-  function checkRow(row: ImportRow & { id: string }): void {
-    const before = storedItems.get(row.id);
-    const { ids, missingItems } = resolveReferences(row);
-    const input = {
-      ...before,
-      ...row.fields,
-      ...ids,
-      ...getServerFields(contentType, before),
-      id: row.id,
-    };
+  const resolveId = await createIdResolver(firestore, contentType, resolvedRows);
+  const rowNumbersById = new Map<string, number>();
+  const identifiedRows = convertRows(resolvedRows, refusals, (row) => {
+    const id = resolveId(row);
+    if (!idSchema.safeParse(id).success) throw new RefusalError('invalid', 'id', id);
+    // Two rows can name one item differently, as by its Arabic and its English name.
+    if (rowNumbersById.has(id)) {
+      throw new RefusalError('repeatedRow', '', String(rowNumbersById.get(id)));
+    }
+    rowNumbersById.set(id, row.rowNumber);
+    return { ...row, id };
+  });
+
+  const storedItems = await readContent(firestore, contentType, [...rowNumbersById.keys()]);
+  const assertNoOverlap = await createOverlapCheck(firestore, contentType);
+  const acceptedRows = convertRows(identifiedRows, refusals, ({ id, fields, ...row }) => {
+    const before = storedItems.get(id);
+    const input = { ...before, ...fields, ...getServerFields(contentType, before), id };
     const after = validateItem(contentType, input, acceptedMediaOrigins);
     assertNoOverlap(after);
+    return { ...row, before, after };
+  });
 
-    for (const item of missingItems)
-      missingItemsById.set(item.id, missingItemsById.get(item.id) ?? item);
-    if (haveSameContent(before, after)) {
-      result.unchangedCount += 1;
-    } else {
-      changedItemsById.set(row.id, after);
-      (before ? result.changedRowNumbers : result.newRowNumbers).push(row.rowNumber);
-    }
-  }
-
-  for (const row of identifiedRows) {
-    const outcome = catchRefusal(() => checkRow(row));
-    if ('refusal' in outcome)
-      result.refusals.push({ ...outcome.refusal, rowNumber: row.rowNumber });
-  }
-
-  const missingItems = [...missingItemsById.values()];
+  const pendingRows = acceptedRows.filter(({ before, after }) => !haveSameContent(before, after));
+  const missingItems = deduplicateItems(acceptedRows.flatMap((row) => row.missingItems));
   if (!isDryRun) {
     await writeMissingItems(firestore, missingItems);
-    await writeContent(firestore, contentType, [...changedItemsById.values()]);
+    await writeContent(
+      firestore,
+      contentType,
+      pendingRows.map((row) => row.after),
+    );
   }
-  return { ...result, addedNames: missingItems.map(({ id, name }) => ({ id, name })) };
+  return {
+    newRowNumbers: pendingRows.filter((row) => !row.before).map((row) => row.rowNumber),
+    changedRowNumbers: pendingRows.filter((row) => row.before).map((row) => row.rowNumber),
+    unchangedCount: acceptedRows.length - pendingRows.length,
+    refusals,
+    addedNames: missingItems.map(({ id, name }) => ({ id, name })),
+  };
 }

@@ -7,10 +7,13 @@ import { deleteItem } from './deleteItem';
 import { importRows } from './importRows';
 import { saveItem } from './saveItem';
 
+// Renaming a speaker rewrites thousands of search entries, which can exceed the default 60 s.
+const WRITE_OPTIONS = { timeoutSeconds: 300 };
+
 export function createContentFunctions(getContext: GetContext) {
   return {
-    ...defineCallable(getContext, saveItemCallable, authorizeEditor, saveItem),
+    ...defineCallable(getContext, saveItemCallable, authorizeEditor, saveItem, WRITE_OPTIONS),
     ...defineCallable(getContext, deleteItemCallable, authorizeEditor, deleteItem),
-    ...defineCallable(getContext, importRowsCallable, authorizeEditor, importRows),
+    ...defineCallable(getContext, importRowsCallable, authorizeEditor, importRows, WRITE_OPTIONS),
   };
 }

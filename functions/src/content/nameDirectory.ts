@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { splitIntoChunks } from '@/domain/collections';
@@ -7,13 +5,14 @@ import type { ContentType } from '@/domain/content/contentTypes';
 import { getNameKey } from '@/domain/content/editorEntry';
 import { idSchema } from '@/domain/fields';
 
+import { computeDigest } from '../digest';
 import { readContent } from './writeContent';
 
 const MAX_VALUES_PER_FILTER = 30;
 
-/** The same `key` always gives the same id, which makes an import repeatable. */
-export function createIdFromKey(key: string): string {
-  return createHash('sha256').update(key).digest('hex').slice(0, 20);
+/** The id of an item that an import adds under `name`, which makes the import repeatable. */
+export function computeNameDigest(contentType: ContentType, name: string): string {
+  return computeDigest(getNameKey(contentType, name));
 }
 
 /** Returns a function that lists the ids of the items that one of `names` names, or is the id of. */
@@ -42,7 +41,7 @@ export async function loadNameDirectory(
   }
 
   // An imported item keeps the id derived from its first name, so a file still finds it after a rename.
-  const getImportedId = (name: string) => createIdFromKey(getNameKey(contentType, name));
+  const getImportedId = (name: string) => computeNameDigest(contentType, name);
   const possibleIds = uniqueNames
     .flatMap((name) => [name, getImportedId(name)])
     .filter((id) => idSchema.safeParse(id).success);

@@ -2,14 +2,13 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { CHURCH_SEASONS } from '@/domain/calendar/churchSeason';
 import type { ContentType } from '@/domain/content/contentTypes';
-import { getNameKey } from '@/domain/content/editorEntry';
 import { listReferencesFrom } from '@/domain/content/references';
 import { RefusalError } from '@/domain/content/refusal';
 import { toLookupKey } from '@/domain/csv/findHeader';
 import { titleSchema } from '@/domain/fields';
 import type { ImportRow } from '@/domain/imports/contract';
 
-import { createIdFromKey, loadNameDirectory } from './nameDirectory';
+import { computeNameDigest, loadNameDirectory } from './nameDirectory';
 import { writeContent } from './writeContent';
 
 /** The types whose items need only a name, so that an import can add them. */
@@ -43,7 +42,7 @@ export async function createReferenceResolver(
 
       const [existingId, ...otherIds] = findIds(name);
       if (otherIds.length > 0) throw new RefusalError('ambiguousReference', field, name);
-      ids[field] = existingId ?? createIdFromKey(getNameKey(target, name));
+      ids[field] = existingId ?? computeNameDigest(target, name);
       if (existingId) continue;
 
       if (!NAME_ONLY_TYPES.some((type) => type === target))
@@ -51,7 +50,7 @@ export async function createReferenceResolver(
       if (!titleSchema.safeParse(name).success) throw new RefusalError('tooLong', field, name);
       missingItems.push({ contentType: target, id: ids[field], name });
     }
-    return { ids, missingItems };
+    return { ...row, fields: { ...row.fields, ...ids }, missingItems };
   };
 }
 

@@ -25,10 +25,7 @@ export async function createOverlapCheck(
 
   return (item) => {
     const slot = scheduleSlotSchema.parse(item);
-    const otherSlots = [...slotsById.values()].filter(
-      ({ id, stationId }) => stationId === slot.stationId && id !== slot.id,
-    );
-    const overlappingSlot = findOverlappingSlot(slot, otherSlots);
+    const overlappingSlot = findOverlappingSlot(slot, [...slotsById.values()]);
     if (overlappingSlot) throw new RefusalError('overlappingSlot', 'start', overlappingSlot.title);
     slotsById.set(slot.id, slot);
   };

@@ -11,7 +11,7 @@ import { parseDocuments } from '@/domain/documents';
 
 import { stageChanges } from './contentWrites';
 
-// An item has up to six writes, and all of them must fit in the same commit.
+// Keeps a commit, with the index entries of its search tokens, under Firestore's 10 MiB.
 const COMMIT_LIMITS = { maxItemCount: 64, maxJsonLength: 2_000_000 };
 
 /** The items that exist among `ids`, by id. */

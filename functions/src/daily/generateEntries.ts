@@ -26,7 +26,7 @@ import {
   verseRowSchema,
 } from '@/domain/lectionary/sources';
 
-import { extractParagraphs } from '../feeds/html';
+import { extractParagraphs } from '../html/extractFromHtml';
 import { readSources } from '../lectionary/readSources';
 
 interface LectionaryDay {

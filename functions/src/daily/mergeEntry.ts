@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
-
 import type { DailyEntry } from '@/domain/daily/schemas';
+
+import { computeDigest } from '../digest';
 
 /** The parts of an entry that the fill writes. The fields of a part are replaced together. */
 const GENERATED_PARTS = {
@@ -12,10 +12,6 @@ const GENERATED_PARTS = {
 
 /** The hash of each part as the fill last wrote it, by the part's name. */
 type PartHashes = Record<string, string>;
-
-function hashPart(part: Partial<DailyEntry>): string {
-  return createHash('sha256').update(JSON.stringify(part)).digest('base64url');
-}
 
 function isEmptyPart(part: Partial<DailyEntry>): boolean {
   return Object.values(part).every((value) => value.length === 0);
@@ -35,9 +31,9 @@ export function mergeEntry(
 
   for (const [name, selectPart] of Object.entries(GENERATED_PARTS)) {
     const storedPart = storedEntry ? selectPart(storedEntry) : {};
-    if (isEmptyPart(storedPart) || hashPart(storedPart) === storedHashes[name]) {
+    if (isEmptyPart(storedPart) || computeDigest(storedPart) === storedHashes[name]) {
       Object.assign(entry, selectPart(generatedEntry));
-      hashes[name] = hashPart(selectPart(generatedEntry));
+      hashes[name] = computeDigest(selectPart(generatedEntry));
     }
   }
   return { entry, hashes };

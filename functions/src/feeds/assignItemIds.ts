@@ -1,16 +1,11 @@
-import { createHash } from 'node:crypto';
-
 import type { Feed } from '@/domain/news/schemas';
 
+import { computeDigest } from '../digest';
 import type { FeedItem } from './parseFeedItems';
 
 const URI_OR_UUID = /:|^[\da-f-]{32,}$/i;
 
 export type IdentifiedFeedItem = FeedItem & { id: string };
-
-export function computeDigest(values: unknown[]): string {
-  return createHash('sha256').update(JSON.stringify(values)).digest('hex').slice(0, 24);
-}
 
 function getItemKey(item: FeedItem): string {
   // The BBC appends a story's position on its front page to the guid, as in "…/article#3".

@@ -6,9 +6,10 @@ import { parseDocument, parseDocuments } from '@/domain/documents';
 import type { FeedImportResult } from '@/domain/feeds/contracts';
 import { feedSchema, type Feed } from '@/domain/news/schemas';
 
+import { computeDigest } from '../digest';
 import { HttpError, type HttpClient } from '../http/httpClient';
 import type { ServerContext } from '../serverContext';
-import { assignItemIds, computeDigest } from './assignItemIds';
+import { assignItemIds } from './assignItemIds';
 import { FeedError } from './feedError';
 import { parseFeedItems, type FeedItem } from './parseFeedItems';
 import { storeFeedItems } from './storeFeedItems';

@@ -3,7 +3,9 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { splitIntoChunks } from '@/domain/collections';
 import { getContentSchema, type ContentInput } from '@/domain/content/contentTypes';
 
+import { loadKeyDirectory } from '../content/contentKeys';
 import { stageChanges } from '../content/contentWrites';
+import { readContent } from '../content/writeContent';
 
 // Fifty articles of the greatest length stay under Firestore's 10 MiB a commit.
 const ITEMS_PER_TRANSACTION = 50;
@@ -27,6 +29,19 @@ export async function filterNewItems<Item extends { id: string }>(
   const snapshots = await (transaction ?? firestore).getAll(...references, { fieldMask: [] });
   const storedPaths = new Set(snapshots.filter(({ exists }) => exists).map(({ ref }) => ref.path));
   return items.filter((item) => !listPaths(item).some((path) => storedPaths.has(path)));
+}
+
+/** Leaves out the `items` that a CSV file or a form has already added under another id. */
+export async function omitCataloguedAudio<Item extends { audioUrl: string }>(
+  firestore: Firestore,
+  contentType: 'sermons' | 'episodes',
+  items: Item[],
+): Promise<Item[]> {
+  const listCandidateIds = await loadKeyDirectory(firestore, contentType, items);
+  const storedItems = await readContent(firestore, contentType, items.flatMap(listCandidateIds));
+  return items.filter((item) =>
+    listCandidateIds(item).every((id) => storedItems.get(id)?.audioUrl !== item.audioUrl),
+  );
 }
 
 /**

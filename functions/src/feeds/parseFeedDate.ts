@@ -1,26 +1,15 @@
 import { toAsciiDigits } from '@/domain/digits';
 import { isoDateSchema } from '@/domain/fields';
+import { MONTH_NAME_PATTERNS } from '@/domain/monthNames';
 import { foldText } from '@/domain/search/foldText';
 import { toInstant } from '@/domain/timeZone';
 
 const MINUTE_MS = 60_000;
 const MAX_DATE_LENGTH = 200;
 
-// English, Egyptian and Levantine month names as `foldText` writes them.
-const MONTH_PATTERNS = [
-  'jan[a-z]*|يناير|كانون الثاني',
-  'feb[a-z]*|فبراير|شباط',
-  'mar[a-z]*|مارس|اذار',
-  'apr[a-z]*|ابريل|نيسان',
-  'may|مايو|ايار',
-  'jun[a-z]*|يوني[وه]|حزيران',
-  'jul[a-z]*|يولي[وه]|تموز',
-  'aug[a-z]*|اغسطس|اب',
-  'sep[a-z]*|سبتمبر|ايلول',
-  'oct[a-z]*|اكتوبر|تشرين الاول',
-  'nov[a-z]*|نوفمبر|تشرين الثاني',
-  'dec[a-z]*|ديسمبر|كانون الاول',
-].map((names) => new RegExp(`\\b(?:(\\d\\d?) (?:${names})|(?:${names}) (\\d\\d?)) (\\d{4})`));
+const MONTH_PATTERNS = MONTH_NAME_PATTERNS.map(
+  (names) => new RegExp(`\\b(?:(\\d\\d?) (?:${names})|(?:${names}) (\\d\\d?)) (\\d{4})`),
+);
 
 const ISO_DATE = /\b(\d{4})[-/](\d\d?)[-/](\d\d?)/;
 const TIME = /(?<!\d)([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?\s*(.*)/s;

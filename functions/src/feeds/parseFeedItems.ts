@@ -4,7 +4,7 @@ import { decodeBuffer } from 'encoding-sniffer';
 
 import { webUrlSchema } from '@/domain/fields';
 
-import { extractImageUrls, extractParagraphs } from './html';
+import { extractImageUrls, extractParagraphs } from '../html/extractFromHtml';
 import { parseFeedDate } from './parseFeedDate';
 import { readFeedEntries, type FeedEntry } from './readFeedEntries';
 

@@ -1,7 +1,7 @@
 import { parseFeed, type AnyFeed, type AtomFeed, type RssFeed } from 'feedsmith';
 
+import { escapeHtml } from '../html/escapeHtml';
 import { FeedError } from './feedError';
-import { escapeHtml } from './html';
 
 /** An item of any feed format in the shape of an RSS item. Its text is HTML. */
 export type FeedEntry = RssFeed.Item<string>;

@@ -8,7 +8,7 @@ import { toWallClock } from '@/domain/timeZone';
 import type { ServerContext } from '../serverContext';
 import type { IdentifiedFeedItem } from './assignItemIds';
 import { FeedError } from './feedError';
-import { createNewContent, filterNewItems } from './newContent';
+import { createNewContent, filterNewItems, omitCataloguedAudio } from './newContent';
 import { getDurationSec, sortInSeriesOrder } from './podcastItems';
 
 type AudioFeedItem = IdentifiedFeedItem & { audioUrl: string };
@@ -52,28 +52,33 @@ async function fetchLastSeriesIndex(firestore: Firestore, seriesId: string): Pro
 async function storeSermons(firestore: Firestore, feed: Feed, items: AudioFeedItem[]) {
   const seriesId = getRequiredSetting(feed, 'seriesId');
   const newItems = await filterNewItems(firestore, 'sermons', sortInSeriesOrder(items));
-  const lastSeriesIndex = await fetchLastSeriesIndex(firestore, seriesId);
-  const sermons = newItems.map((item, index) => ({
+  const sermons = newItems.map((item) => ({
     ...item,
     lang: feed.lang,
     speakerId: getRequiredSetting(feed, 'speakerId'),
     topic: getRequiredSetting(feed, 'topic'),
     seriesId,
-    seriesIndex: lastSeriesIndex + index + 1,
     durationSec: getDurationSec(item),
     publishedAt: toWallClock(getPublishedAt(item), feed.timeZone).isoDate,
   }));
-  return createNewContent(firestore, 'sermons', sermons);
+  const newSermons = await omitCataloguedAudio(firestore, 'sermons', sermons);
+  const lastSeriesIndex = await fetchLastSeriesIndex(firestore, seriesId);
+  return createNewContent(
+    firestore,
+    'sermons',
+    newSermons.map((sermon, index) => ({ ...sermon, seriesIndex: lastSeriesIndex + index + 1 })),
+  );
 }
 
-function storeEpisodes(firestore: Firestore, feed: Feed, items: AudioFeedItem[]) {
+async function storeEpisodes(firestore: Firestore, feed: Feed, items: AudioFeedItem[]) {
   const episodes = items.map((item) => ({
     ...item,
     stationId: getRequiredSetting(feed, 'stationId'),
     durationSec: getDurationSec(item),
     airedAt: getPublishedAt(item),
   }));
-  return createNewContent(firestore, 'episodes', episodes);
+  const newEpisodes = await omitCataloguedAudio(firestore, 'episodes', episodes);
+  return createNewContent(firestore, 'episodes', newEpisodes);
 }
 
 /** Adds the new ones among `items` to the collection that `feed.target` names. */

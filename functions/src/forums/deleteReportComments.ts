@@ -1,4 +1,4 @@
-import { drainQuery } from '../moderation/drainQuery';
+import { drainQuery } from '../firestore/drainQuery';
 import { deleteMessageWithFlags } from '../moderation/flags';
 import type { AdminClients } from '../serverContext';
 

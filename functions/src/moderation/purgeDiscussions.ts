@@ -3,7 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { MESSAGE_COLLECTIONS } from '@/domain/forums/discussion';
 
 import type { AdminClients } from '../serverContext';
-import { drainQuery } from './drainQuery';
+import { drainQuery } from '../firestore/drainQuery';
 import { deleteMessageWithFlags } from './flags';
 
 /**

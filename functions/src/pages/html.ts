@@ -1,3 +1,5 @@
+import { escapeHtml } from '../html/escapeHtml';
+
 /** Markup that `html` inserts without escaping. */
 class Html {
   constructor(readonly markup: string) {}
@@ -10,12 +12,7 @@ function renderValue(value: HtmlValue): string {
   if (value instanceof Html) return value.markup;
   if (Array.isArray(value)) return value.map(renderValue).join('');
   if (value === false || value === null || value === undefined) return '';
-  return String(value)
-    .replaceAll('&', '&amp;')
-    .replaceAll('<', '&lt;')
-    .replaceAll('>', '&gt;')
-    .replaceAll('"', '&quot;')
-    .replaceAll("'", '&#39;');
+  return escapeHtml(String(value));
 }
 
 /** A template tag that escapes every value for element content and quoted attributes. */

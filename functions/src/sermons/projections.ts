@@ -1,11 +1,9 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { splitIntoChunks } from '@/domain/collections';
 import { parseDocuments } from '@/domain/documents';
 import { buildTokenMap } from '@/domain/search/searchTokens';
 import {
   filterEntrySchema,
-  sermonSchema,
   speakerSchema,
   type Series,
   type Sermon,
@@ -13,32 +11,18 @@ import {
   type Speaker,
   type Topic,
 } from '@/domain/sermons/schemas';
-import { listSearchableTexts } from '@/domain/sermons/search';
-import { getFilterSortKey, getSeriesSortKey, getSermonEntryId } from '@/domain/sermons/sortKeys';
+import { getFilterSortKey, getSermonEntryId } from '@/domain/sermons/sortKeys';
 
 import type { ContentChange, DocumentWrite, Projection } from '../content/projection';
-
-const MAX_IN_FILTER_VALUE_COUNT = 30;
+import { buildSearchEntry, syncSpeakerNames } from './searchEntries';
 
 function getEntryPath(sermon: Sermon): string {
   return `sermonSearchEntries/${getSermonEntryId(sermon)}`;
 }
 
 function buildEntryWrite(sermon: Sermon, speakers: Speaker[]): DocumentWrite {
-  const { id, ...fields } = sermon;
   const speaker = speakers.find((candidate) => candidate.id === sermon.speakerId);
-  const names = speaker && { name: speaker.name, nameAr: speaker.nameAr, nameEn: speaker.nameEn };
-  return {
-    operation: 'set',
-    path: getEntryPath(sermon),
-    data: {
-      ...fields,
-      sermonId: id,
-      speaker: names,
-      seriesSortKey: sermon.seriesId && getSeriesSortKey(sermon),
-      tokens: buildTokenMap(listSearchableTexts({ ...sermon, speaker: names })),
-    },
-  };
+  return { operation: 'set', path: getEntryPath(sermon), data: buildSearchEntry(sermon, speaker) };
 }
 
 function buildFilterWrites(
@@ -67,16 +51,6 @@ async function fetchSpeakersOf(firestore: Firestore, sermons: Sermon[]): Promise
   return parseDocuments(await firestore.getAll(...references), speakerSchema);
 }
 
-async function fetchSermonsBy(firestore: Firestore, speakers: Speaker[]): Promise<Sermon[]> {
-  const speakerIds = speakers.map((speaker) => speaker.id);
-  const snapshots = await Promise.all(
-    splitIntoChunks(speakerIds, MAX_IN_FILTER_VALUE_COUNT).map((ids) =>
-      firestore.collection('sermons').where('speakerId', 'in', ids).get(),
-    ),
-  );
-  return snapshots.flatMap((snapshot) => parseDocuments(snapshot.docs, sermonSchema));
-}
-
 const projectSermons: Projection<Sermon> = async (firestore, changes) => {
   const sermons = changes.flatMap((change) => change.after ?? []);
   const speakers = await fetchSpeakersOf(firestore, sermons);
@@ -91,15 +65,12 @@ const projectSermons: Projection<Sermon> = async (firestore, changes) => {
   return [...deletions, ...entryWrites];
 };
 
-// Entries are rewritten even if the name is unchanged, because a rename that failed between two
-// commits leaves some of them with a name that the speaker does not have.
+// The search entries are committed first, so that after a failure the speaker is unchanged and
+// saving again completes them.
 const projectSpeakers: Projection<Speaker> = async (firestore, changes) => {
   const speakers = changes.flatMap((change) => change.after ?? []);
-  const sermons = await fetchSermonsBy(firestore, speakers);
-  return [
-    ...buildFilterWrites('speakerId', changes),
-    ...sermons.map((sermon) => buildEntryWrite(sermon, speakers)),
-  ];
+  await Promise.all(speakers.map((speaker) => syncSpeakerNames(firestore, speaker)));
+  return buildFilterWrites('speakerId', changes);
 };
 
 const projectTopics: Projection<Topic> = async (_firestore, changes) =>

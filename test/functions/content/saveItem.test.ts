@@ -177,6 +177,15 @@ test("an edited daily entry becomes the editor's", async () => {
   expect(await readDocument('dailyEntries/2027-01-09_en')).toMatchObject({ source: 'editor' });
 });
 
+test("a daily entry over Firestore's document limit is refused", async () => {
+  const reading = { label: 'Gospel', ref: 'John 1', text: 'ع'.repeat(200_000) };
+  const entry = { id: 'new', date: '2027-01-09', lang: 'ar', readings: Array(3).fill(reading) };
+
+  const { refusal } = await requestSave('dailyEntries', entry);
+
+  expect(refusal).toMatchObject({ reason: 'tooLong', field: 'readings' });
+});
+
 test('an editor cannot pass a news item off as a report', async () => {
   const { refusal } = await requestSave('newsItems', { ...NEWS_ITEM, source: 'report' });
 

@@ -1,4 +1,5 @@
-import { mediaOrigin } from '@/test/support/backend';
+import { mediaOrigin, saveContent } from '@/test/support/backend';
+import { importCsv, SERMON_HEADER } from '@/test/support/fixtures/content';
 import { buildArticleXml, buildEpisodeXml, buildRss } from '@/test/support/fixtures/feeds';
 
 import { importBulletin, listItems, publishFeed } from './bulletinFeed';
@@ -72,4 +73,29 @@ test('a news feed entered as a podcast has noAudio', async () => {
   await publishFeed(buildRss(buildArticleXml('A')), SERMON_SETTINGS);
 
   expect(await importBulletin()).toEqual({ addedCount: 0, error: 'noAudio' });
+});
+
+describe('a sermon that is both in the podcast and in a CSV file', () => {
+  const csv = `${SERMON_HEADER}\nFirst,Luke,Prayer,https://audio.example/First.mp3,45:10,2020-03-02`;
+
+  beforeEach(async () => {
+    await saveContent('speakers', [{ id: 'luke', name: 'Luke' }]);
+    await publishFeed(buildRss(FIRST_EPISODE), SERMON_SETTINGS);
+  });
+
+  test('is stored once when the podcast comes first', async () => {
+    await importBulletin();
+
+    await importCsv('sermons', csv);
+
+    expect(await listItems('sermons')).toHaveLength(1);
+  });
+
+  test('is stored once when the file comes first', async () => {
+    await importCsv('sermons', csv);
+
+    await importBulletin();
+
+    expect(await listItems('sermons')).toHaveLength(1);
+  });
 });

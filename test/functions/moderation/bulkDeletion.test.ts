@@ -1,5 +1,5 @@
 import { deleteReportComments } from '@/functions/src/forums/deleteReportComments';
-import { drainQuery } from '@/functions/src/moderation/drainQuery';
+import { drainQuery } from '@/functions/src/firestore/drainQuery';
 import { purgeDiscussions } from '@/functions/src/moderation/purgeDiscussions';
 import { admin, readDocument } from '@/test/support/backend';
 import {

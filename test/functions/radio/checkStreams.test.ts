@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-import { checkStreams } from '@/functions/src/editor/checkStreams';
+import { checkStreams } from '@/functions/src/radio/checkStreams';
 import { admin, mediaOrigin, saveContent } from '@/test/support/backend';
 import { buildStation } from '@/test/support/fixtures/radio';
 import { buildChannel } from '@/test/support/fixtures/watch';

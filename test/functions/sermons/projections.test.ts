@@ -43,6 +43,14 @@ test('a renamed speaker is found by the new name only', async () => {
   expect(await searchSermonIds('luke')).toEqual([]);
 });
 
+test('a rename reaches more sermons than one commit holds', async () => {
+  await saveSermons(Array.from({ length: 101 }, (_, index) => ({ id: `sermon-${index}` })));
+
+  await saveContent('speakers', [{ id: 'father-luke', name: 'Silas' }]);
+
+  expect(await searchSermonIds('silas')).toHaveLength(101);
+});
+
 test('a speaker who is saved after their sermons finds them', async () => {
   await saveContent('sermons', [buildSermon({ id: 'a', speakerId: 'silas' })]);
 

@@ -38,7 +38,7 @@ async function listStreams(firestore: Firestore, transaction: Transaction): Prom
   ];
 }
 
-/** A stream is dead when two probes in a row fail, so that one lost request alarms nobody. */
+/** A stream is dead when two probes in a row fail, so that one lost request is not reported. */
 async function findDeadStreams(context: ServerContext, streams: Stream[]) {
   const deadStreams: (Stream & Pick<StreamCheck, 'failure'>)[] = [];
   for (const chunk of splitIntoChunks(streams, CONCURRENT_PROBE_COUNT)) {

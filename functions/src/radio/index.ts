@@ -3,7 +3,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import type { GetContext } from '../serverContext';
 import { checkStreams } from './checkStreams';
 
-export function createEditorFunctions(getContext: GetContext) {
+export function createRadioFunctions(getContext: GetContext) {
   return {
     checkStreams: onSchedule({ schedule: 'every 30 minutes', timeoutSeconds: 540 }, () =>
       checkStreams(getContext()),

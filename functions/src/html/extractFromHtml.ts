@@ -37,10 +37,6 @@ const convertToImageUrls = compile({
   ],
 });
 
-export function escapeHtml(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
-}
-
 /** The plain paragraphs of `html`. In text without any tag, each line is a paragraph. */
 export function extractParagraphs(html = ''): string[] {
   const source = html.slice(0, MAX_HTML_LENGTH);
