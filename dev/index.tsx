@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { registerDevMenuItems } from 'expo-dev-client';
 import { Paths } from 'expo-file-system';
 import { getReactNativePersistence } from 'firebase/auth';
 
@@ -19,5 +20,13 @@ const services = {
   documentDirectoryUri: Paths.document.uri,
 };
 const routes = require.context('../app');
+
+void registerDevMenuItems([
+  {
+    name: 'Send a test push message',
+    callback: () => services.pushService.emitMessage(),
+    shouldCollapse: true,
+  },
+]);
 
 registerRootComponent(() => <AppRoot services={services} routes={routes} />);

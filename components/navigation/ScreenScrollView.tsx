@@ -1,13 +1,13 @@
-import { useContext, type Ref } from 'react';
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { InputScrollView, type InputScrollViewProps } from '@/components/ui/InputScrollView';
 import { SCREEN_MARGIN, spacing } from '@/constants/layout';
 
 import { ScreenScrollContext } from './ScreenFrame';
 import { useRefreshControl } from './useRefreshControl';
 
-interface ScreenScrollViewProps extends ScrollViewProps {
-  ref?: Ref<ScrollView>;
+interface ScreenScrollViewProps extends InputScrollViewProps {
   onRefresh?(): Promise<unknown>;
 }
 
@@ -21,10 +21,9 @@ export function ScreenScrollView({
   const refreshControl = useRefreshControl(onRefresh);
 
   return (
-    <ScrollView
+    <InputScrollView
       onScroll={onScroll}
       scrollEventThrottle={16}
-      keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       {...props}
       contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}

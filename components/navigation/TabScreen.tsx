@@ -1,5 +1,10 @@
 import { useCallback, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui';
@@ -10,6 +15,8 @@ import { HeaderActions } from './HeaderActions';
 import { ScreenFrame } from './ScreenFrame';
 
 const TITLE_FADE_DISTANCE = 52;
+// "Community" is 194 points wide as a title and 145 as a headline; the rest of the bar takes 157.
+const MIN_WINDOW_WIDTH_FOR_TITLE = 360;
 
 interface TabScreenProps {
   title: string;
@@ -19,6 +26,7 @@ interface TabScreenProps {
 
 /** The root screen of a tab. Its large title fades into a small one as the content scrolls. */
 export function TabScreen({ title, accessory, children }: PropsWithChildren<TabScreenProps>) {
+  const { width: windowWidth } = useWindowDimensions();
   const fadeProgress = useSharedValue(0);
   const largeTitleStyle = useAnimatedStyle(() => ({ opacity: 1 - fadeProgress.get() }));
   const smallTitleStyle = useAnimatedStyle(() => ({ opacity: fadeProgress.get() }));
@@ -41,10 +49,9 @@ export function TabScreen({ title, accessory, children }: PropsWithChildren<TabS
       </Animated.View>
       <Animated.View style={[styles.largeTitle, largeTitleStyle]}>
         <Text
-          variant="title"
+          variant={windowWidth < MIN_WINDOW_WIDTH_FOR_TITLE ? 'headline' : 'title'}
           role="heading"
           numberOfLines={1}
-          adjustsFontSizeToFit
           maxFontSizeMultiplier={1}
         >
           {title}

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 
@@ -7,6 +8,11 @@ import { Text } from './Text';
 
 /** An inline error. It renders nothing without a message. */
 export function FormError({ message }: { message?: string | false | null }) {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="polite" style={styles.row}>

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { useLocale } from '@/hooks/useLocale';
 
 import { Icon } from './Icon';
@@ -15,25 +17,39 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
   const { t } = useLocale();
+  // Inside a Portal, `value` arrives one commit after the keystroke. React Native would write the
+  // stale value to the native input, which moves the caret and ends the keyboard's composition.
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+
+  function updateText(nextText: string) {
+    setText(nextText);
+    onChangeText(nextText);
+  }
+
   return (
     <TextInput
       role="searchbox"
       label={label}
       placeholder={label}
-      value={value}
-      onChangeText={onChangeText}
+      value={text}
+      onChangeText={updateText}
       maxLength={MAX_QUERY_LENGTH}
       autoCorrect={false}
       autoCapitalize="none"
       returnKeyType="search"
       leading={<Icon name="search-outline" size={20} color="textMuted" />}
       trailing={
-        value !== '' && (
+        text !== '' && (
           <IconButton
             icon="close-circle"
             color="textMuted"
             label={t('common.clearSearch')}
-            onPress={() => onChangeText('')}
+            onPress={() => updateText('')}
           />
         )
       }

@@ -1,10 +1,9 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
 import {
   BackHandler,
   Keyboard,
   KeyboardAvoidingView,
   Pressable,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -17,6 +16,7 @@ import { radius, SCREEN_MARGIN, spacing, SPRING } from '@/constants/layout';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useLocale } from '@/hooks/useLocale';
 
+import { InputScrollView } from './InputScrollView';
 import { Portal } from './Portal';
 import { Text } from './Text';
 
@@ -62,20 +62,23 @@ function SheetPanel({
     offsetY.set(withSpring(0, SPRING));
   }, [offsetY]);
 
+  // The newest listener runs first, so subscribing again would put this sheet before one above it.
+  const closeSheet = useEffectEvent(onClose);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      closeSheet();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .onUpdate(({ translationY }) => offsetY.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }) => {
       if (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY) onClose();
-      else offsetY.set(withSpring(0, SPRING));
+      // onClose may leave the sheet open, for example to ask for confirmation.
+      offsetY.set(withSpring(0, SPRING));
     });
 
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
@@ -86,7 +89,11 @@ function SheetPanel({
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.fill}
+      >
         <Pressable
           role="button"
           aria-label={t('common.close')}
@@ -109,15 +116,14 @@ function SheetPanel({
             </View>
           </GestureDetector>
           {header}
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <InputScrollView
             alwaysBounceVertical={false}
             showsVerticalScrollIndicator={false}
             style={styles.scrollView}
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </InputScrollView>
           {footer}
         </Animated.View>
       </KeyboardAvoidingView>

@@ -49,6 +49,8 @@ export function Text({
     <IsNestedContext value>
       <NativeText
         {...props}
+        // Unlike View, native Text ignores aria-live.
+        accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
         style={[
           styles[align === 'content' ? contentAlign : align],
           {

@@ -38,6 +38,7 @@ export class AudioController {
   private readonly stream: AudioStream;
   /** True from the end of the item until the next seek. */
   private isFinished = false;
+  private needsAudioMode = false;
 
   constructor(private readonly dependencies: AudioDependencies) {
     this.engine = new AudioEngine({
@@ -163,6 +164,13 @@ export class AudioController {
     // A timer that ran out during a pause must not stop what the user starts afterwards.
     if (hasTimerExpired(this.state.sleepTimer, Date.now())) this.setSleepTimer(undefined);
     void acquireAudioFocus(this.focusOwner);
+    this.needsAudioMode = true;
+  }
+
+  /** On iOS a video sets mixWithOthers just after it pauses, which hides the lock-screen controls. */
+  private reapplyAudioMode(): void {
+    this.needsAudioMode = false;
+    void acquireAudioFocus(this.focusOwner);
   }
 
   private finishSleepTimer(): void {
@@ -192,6 +200,7 @@ export class AudioController {
   private handleProgress(): void {
     const { item, sleepTimer } = this.state;
     if (!item) return;
+    if (this.needsAudioMode) this.reapplyAudioMode();
     this.publishPosition();
     this.stream.session.reportProgress();
     this.dependencies.history.trackPosition(this.state);

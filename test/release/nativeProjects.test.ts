@@ -16,7 +16,7 @@ const USAGE_KEYS = [
 ];
 
 beforeAll(() => {
-  for (const entry of ['app.json', 'package.json', 'assets', 'constants/locales']) {
+  for (const entry of ['app.json', 'package.json', 'assets', 'constants/locales', 'plugins']) {
     cpSync(path.join(ROOT_DIRECTORY, entry), path.join(directory, entry), { recursive: true });
   }
   symlinkSync(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(directory, 'node_modules'));
@@ -71,6 +71,10 @@ describe('on iOS', () => {
     expect(readInfoPlist()).toMatch(
       /UIBackgroundModes<\/key>\s*<array>\s*<string>audio<\/string>\s*<\/array>/,
     );
+  });
+
+  test('the app has no push entitlement', () => {
+    expect(readOutput('ios/Naqous/Naqous.entitlements')).not.toContain('aps-environment');
   });
 
   test('the app describes only the permissions that it uses', () => {

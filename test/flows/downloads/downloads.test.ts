@@ -12,6 +12,7 @@ import {
   listStoredFiles,
   setDiskCapacity,
 } from '@/test/support/fakes/fileSystem';
+import { setReadTimeout } from '@/test/support/fakes/fileTransfers';
 import {
   buildAudioItem,
   SAVED_ROUTE,
@@ -68,6 +69,11 @@ async function downloadFirstHalf() {
   await startDownload();
   await screen.findByText('50% of 1.2 MB');
   sendResponse = sendAudio;
+}
+
+function stallConnection(sendBeforeStall = () => {}) {
+  setReadTimeout(300);
+  sendResponse = sendBeforeStall;
 }
 
 function playSermon() {
@@ -184,6 +190,16 @@ test.each([
     cause: 'a cut transfer',
     injectFault: () =>
       (sendResponse = (response) => sendFirstHalf(response, () => response.destroy())),
+    message: 'The connection was lost during the download.',
+  },
+  {
+    cause: 'a connection that stalls before the headers',
+    injectFault: () => stallConnection(),
+    message: 'The connection was lost during the download.',
+  },
+  {
+    cause: 'a connection that stalls in the body',
+    injectFault: () => stallConnection(sendFirstHalf),
     message: 'The connection was lost during the download.',
   },
   {

@@ -1,3 +1,5 @@
+import { setAudioModeAsync } from 'expo-audio';
+
 import * as audio from '@/test/support/fakes/audioPlayer';
 import { getAudioState } from '@/test/support/fakes/audioPlayer';
 import { buildAudioItem, buildLiveItem } from '@/test/support/fixtures/playback';
@@ -21,6 +23,15 @@ describeController((platform) => {
         audioMode: { shouldPlayInBackground: true, interruptionMode: 'doNotMix' },
         lockScreen: { title: 'Thanksgiving', artist: 'Fr. Luke' },
       });
+    });
+
+    test('the audio mode is restored when an interrupted video changes it late', async () => {
+      await playItem();
+      await setAudioModeAsync({ interruptionMode: 'mixWithOthers' });
+
+      await listenFor(5);
+
+      expect(getAudioState().audioMode.interruptionMode).toBe('doNotMix');
     });
 
     test('a second sermon updates the controls without activating them again', async () => {

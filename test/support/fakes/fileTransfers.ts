@@ -1,12 +1,21 @@
 import { once } from 'node:events';
 import http from 'node:http';
 
-/** OkHttp's read timeout. */
-const READ_TIMEOUT_MS = 10_000;
+import { registerReset } from './reset';
+
+/** A silent download fails by OkHttp's default read timeout. URLSession's default is 60 s. */
+const DEFAULT_READ_TIMEOUT_MS = 10_000;
+
+let readTimeoutMs = DEFAULT_READ_TIMEOUT_MS;
+registerReset(() => setReadTimeout(DEFAULT_READ_TIMEOUT_MS));
+
+export function setReadTimeout(timeoutMs) {
+  readTimeoutMs = timeoutMs;
+}
 
 /** Sends a real request and passes the response to `readResponse`. */
 async function sendRequest(url, { method, headers, body, signal }, readResponse) {
-  const request = http.request(url, { method, headers, agent: false, timeout: READ_TIMEOUT_MS });
+  const request = http.request(url, { method, headers, agent: false, timeout: readTimeoutMs });
   const cancelRequest = () => request.destroy(new Error('Canceled'));
   request.on('timeout', () => request.destroy(new Error('timeout')));
   // An error after the headers also ends the response, which is where it is reported.
