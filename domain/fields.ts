@@ -40,7 +40,8 @@ export function createOptionalTextSchema(maxLength: number) {
   return createTextSchema(maxLength, 0).default('');
 }
 
-export const titleSchema = createTextSchema(300);
+export const MAX_CONTENT_TITLE_LENGTH = 300;
+export const titleSchema = createTextSchema(MAX_CONTENT_TITLE_LENGTH);
 
 /** `title` as first entered, with optional translations. Read it with `getLocalizedTitle`. */
 export const titleFields = {

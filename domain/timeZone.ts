@@ -1,7 +1,5 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import * as z from 'zod';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const dateTimeFormats = new Map<string, Intl.DateTimeFormat>();
 
@@ -40,7 +38,7 @@ function getUtcOffsetMs(epochMs: number, timeZone: string): number {
   const [month = NaN, day, year = NaN, hour = NaN, minute] = text.split(/\D+/).map(Number);
   // With `hour12: false`, some engines write midnight as hour 24.
   const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute);
-  return wallClockMs - Math.floor(epochMs / MINUTE_MS) * MINUTE_MS;
+  return wallClockMs - Math.floor(epochMs / millisecondsInMinute) * millisecondsInMinute;
 }
 
 /** What a calendar and a clock show in some time zone. */
@@ -63,11 +61,11 @@ export function toWallClock(instant: Date, timeZone: string): WallClock {
  */
 export function toInstant({ isoDate, clockTime }: WallClock, timeZone: string): Date {
   const wallClockMs = Date.parse(`${isoDate}T${clockTime}:00Z`);
-  const offsetBeforeMs = getUtcOffsetMs(wallClockMs - DAY_MS, timeZone);
+  const offsetBeforeMs = getUtcOffsetMs(wallClockMs - millisecondsInDay, timeZone);
   const isInEffect = (offsetMs: number) =>
     getUtcOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs;
   if (isInEffect(offsetBeforeMs)) return new Date(wallClockMs - offsetBeforeMs);
 
-  const offsetAfterMs = getUtcOffsetMs(wallClockMs + DAY_MS, timeZone);
+  const offsetAfterMs = getUtcOffsetMs(wallClockMs + millisecondsInDay, timeZone);
   return new Date(wallClockMs - (isInEffect(offsetAfterMs) ? offsetAfterMs : offsetBeforeMs));
 }

@@ -5,7 +5,7 @@ import { fillComingDays } from '@/functions/src/daily/fillDailyEntries';
 import { importLectionaryBatch } from '@/functions/src/lectionary/importLectionaryBatch';
 import type { AdminClients } from '@/functions/src/serverContext';
 
-import { printResult } from './importCatalogue';
+import { printResult } from './printResult';
 
 /** Prints a dry run. Unless `isDryRun` is set, it then imports the file and fills the coming days. */
 export async function importLectionaryFile(

@@ -1,7 +1,7 @@
 // Arithmetic on `YYYY-MM-DD` dates. It runs in UTC, where every day has 24 hours.
-import { isoDateSchema } from '../fields';
+import { millisecondsInDay } from 'date-fns/constants';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { isoDateSchema } from '../fields';
 
 /** A date that has a Coptic year, and whose following years still have four digits. */
 export const calendarDateSchema = isoDateSchema.refine((date) => date >= '1000' && date < '9000');
@@ -18,7 +18,7 @@ export const WEEKDAYS = {
 
 /** The number of days since 1970-01-01. */
 export function toEpochDay(isoDate: string): number {
-  const epochDay = Date.parse(`${isoDate}T00:00:00Z`) / DAY_MS;
+  const epochDay = Date.parse(`${isoDate}T00:00:00Z`) / millisecondsInDay;
   // Date.parse reads 30 February as a day in March.
   if (Number.isNaN(epochDay) || fromEpochDay(epochDay) !== isoDate) {
     throw new RangeError(`isoDate must be a date as YYYY-MM-DD, received ${isoDate}`);
@@ -27,7 +27,7 @@ export function toEpochDay(isoDate: string): number {
 }
 
 function fromEpochDay(epochDay: number): string {
-  return new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
+  return new Date(epochDay * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 export function addDays(isoDate: string, dayCount: number): string {
@@ -46,12 +46,12 @@ export function listDates(startDate: string, dayCount: number): string[] {
 
 /** Sunday is 0. */
 export function getEpochDayWeekday(epochDay: number): number {
-  return new Date(epochDay * DAY_MS).getUTCDay();
+  return new Date(epochDay * millisecondsInDay).getUTCDay();
 }
 
-/** The date of `instant` in the local time zone, or in its own zone if it is a `TZDate`. */
+/** The date of `instant` in the local time zone. */
 export function toLocalIsoDate(instant: Date): string {
   return fromEpochDay(
-    Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate()) / DAY_MS,
+    Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate()) / millisecondsInDay,
   );
 }

@@ -32,6 +32,10 @@ export class RefusalError extends Error {
   }
 }
 
+export function getRefusalReason({ issues: [issue] }: z.ZodError): Refusal['reason'] {
+  return issue?.code === 'too_big' && issue.origin === 'string' ? 'tooLong' : 'invalid';
+}
+
 /** Runs `action` and returns its result or its refusal. Any other error is thrown. */
 export function catchRefusal<Result>(
   action: () => Result,

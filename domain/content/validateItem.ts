@@ -10,7 +10,7 @@ import {
 } from './contentTypes';
 import { findText } from './editorEntry';
 import { isAcceptedMediaUrl, listMediaUrls } from './mediaUrls';
-import { RefusalError } from './refusal';
+import { getRefusalReason, RefusalError } from './refusal';
 
 // Firestore refuses a document over 1 MiB. Only a daily entry's readings can add up to that.
 const MAX_DAILY_ENTRY_BYTES = 1_000_000;
@@ -60,9 +60,8 @@ function parseItem<Type extends ContentType>(
   const [issue] = result.error.issues;
   const field = String(issue?.path[0] ?? '');
   if (input[field] === undefined) throw new RefusalError('required', field);
-  const isTooLong = issue?.code === 'too_big' && issue.origin === 'string';
   const value = typeof input[field] === 'object' ? '' : String(input[field]);
-  throw new RefusalError(isTooLong ? 'tooLong' : 'invalid', field, value);
+  throw new RefusalError(getRefusalReason(result.error), field, value);
 }
 
 /** Checks what needs no other item. `null` stands for a cleared field. Throws `RefusalError`. */

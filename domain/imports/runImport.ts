@@ -1,6 +1,7 @@
 import { splitIntoBatches } from '../collections';
 import { IMPORT_BATCH_LIMITS, type ImportRequest, type ImportResult } from './contract';
 import { IMPORT_FORMATS } from './formats';
+import { getPendingRowNumbers, mergeResults } from './importResults';
 import type { ImportFile } from './parseImportFile';
 
 interface ImportOptions {
@@ -26,21 +27,16 @@ export async function runImport(
   const columnNames = new Map(
     IMPORT_FORMATS[file.contentType].columns.map(({ field, name }) => [field, name]),
   );
-  const addedNames = results.flatMap((result) => result.addedNames);
-  return {
-    newRowNumbers: results.flatMap((result) => result.newRowNumbers),
-    changedRowNumbers: results.flatMap((result) => result.changedRowNumbers),
-    unchangedCount: results.reduce((sum, result) => sum + result.unchangedCount, 0),
-    refusals: [...file.refusals, ...results.flatMap((result) => result.refusals)]
-      .map((refusal) => ({ ...refusal, field: columnNames.get(refusal.field) ?? refusal.field }))
-      .sort((a, b) => a.rowNumber - b.rowNumber),
-    // Every batch of a dry run reports the same missing name again.
-    addedNames: [...new Map(addedNames.map((entry) => [entry.id, entry])).values()],
-  };
+  const result = mergeResults(results, file.refusals);
+  const refusals = result.refusals.map((refusal) => ({
+    ...refusal,
+    field: columnNames.get(refusal.field) ?? refusal.field,
+  }));
+  return { ...result, refusals };
 }
 
 /** The part of `file` that its dry run found to be new or changed. */
 export function selectPendingRows(file: ImportFile, dryRun: ImportResult): ImportFile {
-  const rowNumbers = new Set([...dryRun.newRowNumbers, ...dryRun.changedRowNumbers]);
+  const rowNumbers = getPendingRowNumbers(dryRun);
   return { ...file, rows: file.rows.filter((row) => rowNumbers.has(row.rowNumber)), refusals: [] };
 }

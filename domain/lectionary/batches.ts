@@ -2,6 +2,7 @@
 import { addDays } from '../calendar/isoDate';
 import { splitIntoBatches } from '../collections';
 import type { ImportResult } from '../imports/contract';
+import { getPendingRowNumbers, mergeResults } from '../imports/importResults';
 import {
   FILLED_DAY_COUNT,
   MAX_DAYS_PER_FILL,
@@ -29,18 +30,12 @@ export async function importInBatches(
     results.push(await sendBatch({ fileType, documents: batch, isDryRun }));
     onProgress?.(results.length / batches.length);
   }
-  return {
-    newRowNumbers: results.flatMap(({ newRowNumbers }) => newRowNumbers),
-    changedRowNumbers: results.flatMap(({ changedRowNumbers }) => changedRowNumbers),
-    unchangedCount: results.reduce((sum, { unchangedCount }) => sum + unchangedCount, 0),
-    refusals,
-    addedNames: [],
-  };
+  return mergeResults(results, refusals);
 }
 
 /** The part of `file` in which its dry run found a new or changed row. */
 export function selectPendingDocuments(file: LectionaryFile, dryRun: ImportResult): LectionaryFile {
-  const pendingRowNumbers = new Set([...dryRun.newRowNumbers, ...dryRun.changedRowNumbers]);
+  const pendingRowNumbers = getPendingRowNumbers(dryRun);
   const documents = file.documents.filter(({ rowNumbers }) =>
     rowNumbers.some((rowNumber) => pendingRowNumbers.has(rowNumber)),
   );

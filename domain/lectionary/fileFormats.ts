@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { MONTHS } from '../calendar/copticDate';
-import { RefusalError } from '../content/refusal';
+import { getRefusalReason, RefusalError } from '../content/refusal';
 import type { CsvRow } from '../csv/readCsvTable';
 import { MAX_READING_COUNT } from '../daily/schemas';
 import { toAsciiDigits } from '../digits';
@@ -57,9 +57,7 @@ function parseCell<Value>(cells: Cells, columnName: string, schema: z.ZodType<Va
 
   const result = schema.safeParse(text);
   if (result.success) return result.data;
-  const [issue] = result.error.issues;
-  const isTooLong = issue?.code === 'too_big' && issue.origin === 'string';
-  throw new RefusalError(isTooLong ? 'tooLong' : 'invalid', columnName, text);
+  throw new RefusalError(getRefusalReason(result.error), columnName, text);
 }
 
 /** Both Bibles have the same columns, so only the script shows that the wrong one was chosen. */

@@ -1,6 +1,7 @@
-import { catchRefusal, RefusalError } from '../content/refusal';
+import { RefusalError } from '../content/refusal';
 import { readCsvTable, type CsvRow } from '../csv/readCsvTable';
 import type { RowRefusal } from '../imports/contract';
+import { convertRows } from '../imports/convertRows';
 import type { SourceDocument } from './contracts';
 import { FILE_FORMATS } from './fileFormats';
 import type { LectionaryFileType } from './sources';
@@ -43,10 +44,7 @@ export function parseLectionaryFile(
   }
 
   const refusals: RowRefusal[] = [];
-  for (const row of table.rows) {
-    const outcome = catchRefusal(() => addRow(row));
-    if ('refusal' in outcome) refusals.push({ ...outcome.refusal, rowNumber: row.rowNumber });
-  }
+  convertRows(table.rows, refusals, addRow);
   const documents = [...documentsById.values()].filter(({ rows }) => rows.length > 0);
   return { fileType, documents, refusals, ignoredHeaders: table.ignoredHeaders };
 }

@@ -1,3 +1,4 @@
+import { splitIntoLines } from '../daily/lines';
 import type { NewsItem } from './schemas';
 
 const EXCERPT_COMPARISON_LENGTH = 40;
@@ -10,8 +11,5 @@ function collapseWhitespace(text: string): string {
 export function listArticleParagraphs({ summary, body = '' }: Pick<NewsItem, 'summary' | 'body'>) {
   const summaryStart = collapseWhitespace(summary).slice(0, EXCERPT_COMPARISON_LENGTH);
   const texts = collapseWhitespace(body).includes(summaryStart) ? [body] : [summary, body];
-  return texts
-    .flatMap((text) => text.split('\n'))
-    .map((paragraph) => paragraph.trim())
-    .filter(Boolean);
+  return texts.flatMap(splitIntoLines);
 }

@@ -11,6 +11,9 @@ import {
 } from '../fields';
 import { timeZoneSchema } from '../timeZone';
 
+export const MAX_NEWS_SUMMARY_LENGTH = 1000;
+export const MAX_NEWS_BODY_LENGTH = 50_000;
+
 export const NEWS_SECTIONS = [
   'egyptChurch',
   'europeChurch',
@@ -27,8 +30,8 @@ export const newsItemSchema = z.object({
   section: newsSectionSchema,
   lang: languageSchema,
   title: titleSchema,
-  summary: createOptionalTextSchema(1000),
-  body: createTextSchema(50_000).optional(),
+  summary: createOptionalTextSchema(MAX_NEWS_SUMMARY_LENGTH),
+  body: createTextSchema(MAX_NEWS_BODY_LENGTH).optional(),
   link: webUrlSchema.optional(),
   imageUrl: webUrlSchema.optional(),
   publishedAt: dateTimeSchema,

@@ -1,8 +1,7 @@
+import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
+
 import { listBroadcasts } from '../radio/schedule';
 import type { ScheduledStation, ScheduleSlot } from '../radio/schemas';
-
-const MINUTE_MS = 60_000;
-const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
 
 export const REMINDER_LEAD_MINUTES = 5;
 
@@ -24,9 +23,9 @@ function listReminders(
   now: Date,
   weekCount: number,
 ): ShowReminder[] {
-  const leadMs = REMINDER_LEAD_MINUTES * MINUTE_MS;
+  const leadMs = REMINDER_LEAD_MINUTES * millisecondsInMinute;
   const from = new Date(now.getTime() + leadMs);
-  const to = new Date(from.getTime() + weekCount * WEEK_MS);
+  const to = new Date(from.getTime() + weekCount * millisecondsInWeek);
 
   return stations
     .flatMap((station) => {
@@ -43,7 +42,7 @@ function listReminders(
 
 /** The next reminder of each slot, earliest first. A slot that no longer exists has none. */
 export function listNextReminders(stations: ScheduledStation[], slotIds: string[], now: Date) {
-  // A week in which the clocks go back is longer than WEEK_MS.
+  // A week in which the clocks go back is longer than millisecondsInWeek.
   const reminders = listReminders(stations, slotIds, now, 2);
   return reminders.filter(
     (reminder) => reminder === reminders.find(({ slot }) => slot === reminder.slot),

@@ -42,9 +42,13 @@ export async function authorizeMember(context: ServerContext, auth: RequestAuth)
   return user;
 }
 
+export function hasEditorAccess(auth: RequestAuth, user: User): boolean {
+  return auth?.token.editor === true && user.role === 'editor' && !user.bannedAt;
+}
+
 export async function authorizeEditor(context: ServerContext, auth: RequestAuth): Promise<User> {
   const user = await authorizeMember(context, auth);
-  if (auth?.token.editor !== true || user.role !== 'editor') {
+  if (!hasEditorAccess(auth, user)) {
     throw new HttpsError('permission-denied', 'The caller needs the editor claim and role');
   }
   return user;

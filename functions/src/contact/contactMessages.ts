@@ -1,4 +1,3 @@
-import { subHours } from 'date-fns/subHours';
 import { HttpsError } from 'firebase-functions/https';
 import * as z from 'zod';
 
@@ -11,6 +10,7 @@ import {
 } from '@/domain/contact/schemas';
 import { parseDocument } from '@/domain/documents';
 import { dateTimeSchema } from '@/domain/fields';
+import { filterRecentSubmissions } from '@/domain/reports/quota';
 
 import type { AdminClients, ServerContext } from '../serverContext';
 import { deliverContactMail } from './contactMail';
@@ -27,9 +27,8 @@ function storeMessage({ firestore }: AdminClients, message: ContactMessage): Pro
       throw new HttpsError('already-exists', `messageId ${message.id} belongs to another user`);
     }
 
-    const windowStart = subHours(message.createdAt, 24);
     const sendTimes = parseDocument(quota, quotaSchema)?.sendTimes ?? [];
-    const recentSendTimes = sendTimes.filter((sendTime) => sendTime > windowStart);
+    const recentSendTimes = filterRecentSubmissions(sendTimes, message.createdAt);
     if (recentSendTimes.length >= MAX_MESSAGES_PER_DAY) {
       throw new HttpsError(
         'resource-exhausted',

@@ -1,10 +1,11 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { toAsciiDigits } from '@/domain/digits';
 import { isoDateSchema } from '@/domain/fields';
 import { MONTH_NAME_PATTERNS } from '@/domain/monthNames';
 import { foldText } from '@/domain/search/foldText';
 import { toInstant } from '@/domain/timeZone';
 
-const MINUTE_MS = 60_000;
 const MAX_DATE_LENGTH = 200;
 
 const MONTH_PATTERNS = MONTH_NAME_PATTERNS.map(
@@ -80,5 +81,7 @@ export function parseFeedDate(text: string, timeZone: string): Date | undefined 
   const clockTime = joinTwoDigitParts([convertTo24Hour(Number(hour), timeSuffix), minute], ':');
   const offsetMinutes = findOffsetMinutes(timeSuffix);
   const instant = toInstant({ isoDate, clockTime }, offsetMinutes === undefined ? timeZone : 'UTC');
-  return new Date(instant.getTime() + Number(second) * 1000 - (offsetMinutes ?? 0) * MINUTE_MS);
+  return new Date(
+    instant.getTime() + Number(second) * 1000 - (offsetMinutes ?? 0) * millisecondsInMinute,
+  );
 }

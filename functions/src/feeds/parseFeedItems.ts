@@ -2,15 +2,12 @@ import { isUtf8 } from 'node:buffer';
 
 import { decodeBuffer } from 'encoding-sniffer';
 
-import { webUrlSchema } from '@/domain/fields';
+import { MAX_CONTENT_TITLE_LENGTH, webUrlSchema } from '@/domain/fields';
+import { MAX_NEWS_BODY_LENGTH, MAX_NEWS_SUMMARY_LENGTH } from '@/domain/news/schemas';
 
 import { extractImageUrls, extractParagraphs } from '../html/extractFromHtml';
 import { parseFeedDate } from './parseFeedDate';
 import { readFeedEntries, type FeedEntry } from './readFeedEntries';
-
-const MAX_TITLE_LENGTH = 300;
-const MAX_SUMMARY_LENGTH = 1000;
-const MAX_BODY_LENGTH = 50_000;
 
 const FILE_EXTENSIONS = {
   audio: /\.(aac|m4a|mp3|oga|ogg|opus|wav)(\?|$)/i,
@@ -93,11 +90,14 @@ function readTexts(entry: FeedEntry) {
   const content = extractParagraphs(entry.content?.encoded);
 
   const title = extractParagraphs(entry.title).join(' ') || description[0] || '';
-  const summary = truncateText(description.join('\n\n') || content[0] || '', MAX_SUMMARY_LENGTH);
+  const summary = truncateText(
+    description.join('\n\n') || content[0] || '',
+    MAX_NEWS_SUMMARY_LENGTH,
+  );
   const body = [content, description]
-    .map((paragraphs) => truncateText(paragraphs.join('\n\n'), MAX_BODY_LENGTH))
+    .map((paragraphs) => truncateText(paragraphs.join('\n\n'), MAX_NEWS_BODY_LENGTH))
     .find((text) => text.length > summary.length);
-  return { title: truncateText(title, MAX_TITLE_LENGTH), summary, body };
+  return { title: truncateText(title, MAX_CONTENT_TITLE_LENGTH), summary, body };
 }
 
 function convertEntry(entry: FeedEntry, { feedUrl, timeZone }: ParseOptions): FeedItem {

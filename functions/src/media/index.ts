@@ -3,7 +3,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 
 import { signMediaDownloadContract, signMediaUploadContract } from '@/domain/media/contracts';
 
-import { authorizeMember, authorizeProfile, defineCallable } from '../callables';
+import { authorizeMember, authorizeProfile, defineCallable, hasEditorAccess } from '../callables';
 import type { GetContext, ServerContext } from '../serverContext';
 import { signMediaDownload } from './mediaAccess';
 import { removeOrphanedMedia } from './removeOrphanedMedia';
@@ -12,8 +12,8 @@ import { signMediaUpload } from './signMediaUpload';
 /** Extends `authorize` for a callable that serves both members and editors. */
 function addEditorCheck(authorize: typeof authorizeProfile) {
   return async (context: ServerContext, auth: CallableRequest['auth']) => {
-    const { id, role, bannedAt } = await authorize(context, auth);
-    return { id, isEditor: auth?.token.editor === true && role === 'editor' && !bannedAt };
+    const user = await authorize(context, auth);
+    return { id: user.id, isEditor: hasEditorAccess(auth, user) };
   };
 }
 

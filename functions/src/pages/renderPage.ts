@@ -18,8 +18,6 @@ interface Page {
   description: string;
   imageUrl?: string;
   type?: 'website' | 'article';
-  /** Further elements of the head, such as `og:video` tags. */
-  head?: Html;
   body: Html;
 }
 
@@ -46,7 +44,7 @@ export function getPageLanguage(request: Request): Language {
 }
 
 function renderHead(url: string, page: Page): Html {
-  const { language, title, description, imageUrl, type, head } = page;
+  const { language, title, description, imageUrl, type } = page;
   const { appName, openGraphLocale } = PAGE_TEXTS[language];
   return html`<head>
     <meta charset="utf-8" />
@@ -64,7 +62,7 @@ function renderHead(url: string, page: Page): Html {
     <meta name="twitter:card" content="${imageUrl ? 'summary_large_image' : 'summary'}" />
     <link rel="canonical" href="${url}" />
     <link rel="icon" href="data:," />
-    ${PAGE_STYLE} ${head}
+    ${PAGE_STYLE}
   </head>`;
 }
 

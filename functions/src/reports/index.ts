@@ -25,7 +25,7 @@ export function createReportFunctions(getContext: GetContext) {
         computeReportQuota(await readSubmissionTimes(context, user.id), new Date()),
     ),
     ...defineCallable(getContext, submitReportContract, authorizeMember, submitReport),
-    // A banned member may still take her own report down.
+    // A banned member may still withdraw their own report.
     ...defineCallable(getContext, withdrawReportContract, authorizeProfile, withdrawReport),
     ...defineCallable(getContext, publishReportContract, authorizeEditor, publishReport),
     ...defineCallable(getContext, rejectReportContract, authorizeEditor, rejectReport),

@@ -38,7 +38,7 @@ async function retractReport(
   ]);
 }
 
-/** Of what the reporter wrote only the title stays, so that she can recognise the report. */
+/** Erases `body` and `place`. `title` stays, so that the reporter can identify the report. */
 export function withdrawReport(
   context: ServerContext,
   { reportId }: { reportId: string },

@@ -147,10 +147,10 @@ test('of two overlapping slots in one file the second is refused', async () => {
 
 test('an interrupted import finishes when it is run again', async () => {
   const text = buildSermonsCsv(520);
-  const interrupt = () => {
+  const interruptImport = () => {
     throw new Error('Interrupted');
   };
-  await expect(importCsv('sermons', text, { onProgress: interrupt })).rejects.toThrow(
+  await expect(importCsv('sermons', text, { onProgress: interruptImport })).rejects.toThrow(
     'Interrupted',
   );
 

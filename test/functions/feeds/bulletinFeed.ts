@@ -19,11 +19,11 @@ export function importBulletin(dependencies = {}) {
   return fetchFeed({ ...serverContext, ...dependencies }, { feedId: 'bulletin' });
 }
 
-export async function listItems(collectionName, orderField = 'title') {
+export async function listSortedItems(collectionName, orderField = 'title') {
   const { docs } = await admin.firestore.collection(collectionName).orderBy(orderField).get();
   return docs.map((snapshot) => snapshot.data());
 }
 
 export async function listTitles(collectionName) {
-  return (await listItems(collectionName)).map((item) => item.title);
+  return (await listSortedItems(collectionName)).map((item) => item.title);
 }

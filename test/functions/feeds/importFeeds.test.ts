@@ -12,7 +12,7 @@ import {
 import { buildArticleXml, buildRss } from '@/test/support/fixtures/feeds';
 import { callAs, serverContext } from '@/test/support/server';
 
-import { importBulletin, listItems, listTitles, publishFeed } from './bulletinFeed';
+import { importBulletin, listSortedItems, listTitles, publishFeed } from './bulletinFeed';
 
 describe('news', () => {
   test("an item is stored with the feed's section, language and name", async () => {
@@ -20,7 +20,7 @@ describe('news', () => {
 
     await importBulletin();
 
-    expect(await listItems('newsItems')).toMatchObject([
+    expect(await listSortedItems('newsItems')).toMatchObject([
       { title: 'A', section: 'world', lang: 'en', source: 'feed', sourceName: 'The Bulletin' },
     ]);
   });
@@ -31,7 +31,7 @@ describe('news', () => {
 
     await importBulletin();
 
-    const [item] = await listItems('newsItems');
+    const [item] = await listSortedItems('newsItems');
     expect(item.publishedAt.toDate()).toEqual(new Date('2020-11-18T09:00:00Z'));
   });
 
@@ -54,12 +54,12 @@ describe('news', () => {
   test('an item without a date keeps the time at which it was first seen', async () => {
     const feedResponse = await publishFeed(buildRss(buildArticleXml('A')));
     await importBulletin();
-    const [{ publishedAt: expected }] = await listItems('newsItems');
+    const [{ publishedAt: expected }] = await listSortedItems('newsItems');
 
     feedResponse.body = buildRss(buildArticleXml('B'), buildArticleXml('A'));
     await importBulletin();
 
-    expect((await listItems('newsItems'))[0].publishedAt).toEqual(expected);
+    expect((await listSortedItems('newsItems'))[0].publishedAt).toEqual(expected);
   });
 
   test('a date in the future becomes the time of the import', async () => {
@@ -67,14 +67,14 @@ describe('news', () => {
 
     await importBulletin();
 
-    const [item] = await listItems('newsItems');
+    const [item] = await listSortedItems('newsItems');
     expect(item.publishedAt.toMillis()).toBeLessThanOrEqual(Date.now());
   });
 
   test('an item that an editor changed is not overwritten', async () => {
     const feedResponse = await publishFeed(buildRss(buildArticleXml('A')));
     await importBulletin();
-    const [item] = await listItems('newsItems');
+    const [item] = await listSortedItems('newsItems');
     await saveContent('newsItems', [{ ...item, title: 'A, corrected' }]);
 
     feedResponse.body = buildRss(buildArticleXml('B'), buildArticleXml('A'));
@@ -86,7 +86,7 @@ describe('news', () => {
   test('an item that an editor deleted does not come back', async () => {
     const feedResponse = await publishFeed(buildRss(buildArticleXml('A')));
     await importBulletin();
-    const [item] = await listItems('newsItems');
+    const [item] = await listSortedItems('newsItems');
     await deleteContent(admin.firestore, 'newsItems', [item.id]);
 
     feedResponse.body = buildRss(buildArticleXml('B'), buildArticleXml('A'));
@@ -101,7 +101,7 @@ describe('news', () => {
 
     await importBulletin();
 
-    expect((await listItems('newsItems'))[0]).not.toHaveProperty('imageUrl');
+    expect((await listSortedItems('newsItems'))[0]).not.toHaveProperty('imageUrl');
   });
 });
 

@@ -2,7 +2,7 @@ import { mediaOrigin, saveContent } from '@/test/support/backend';
 import { importCsv, SERMON_HEADER } from '@/test/support/fixtures/content';
 import { buildArticleXml, buildEpisodeXml, buildRss } from '@/test/support/fixtures/feeds';
 
-import { importBulletin, listItems, publishFeed } from './bulletinFeed';
+import { importBulletin, listSortedItems, publishFeed } from './bulletinFeed';
 
 const SERMON_SETTINGS = { target: 'sermons', speakerId: 'luke', topic: 'prayer', seriesId: 'john' };
 
@@ -14,7 +14,7 @@ test('a podcast becomes a sermon series with its oldest episode first', async ()
 
   await importBulletin();
 
-  expect(await listItems('sermonSearchEntries', 'seriesSortKey')).toMatchObject([
+  expect(await listSortedItems('sermonSearchEntries', 'seriesSortKey')).toMatchObject([
     {
       title: 'First',
       seriesId: 'john',
@@ -33,7 +33,7 @@ test('a new episode continues the series after the feed has dropped older ones',
   feedResponse.body = buildRss(SECOND_EPISODE);
   await importBulletin();
 
-  expect(await listItems('sermons')).toMatchObject([{ seriesIndex: 1 }, { seriesIndex: 2 }]);
+  expect(await listSortedItems('sermons')).toMatchObject([{ seriesIndex: 1 }, { seriesIndex: 2 }]);
 });
 
 test("a podcast becomes a station's episodes", async () => {
@@ -41,7 +41,7 @@ test("a podcast becomes a station's episodes", async () => {
 
   await importBulletin();
 
-  expect(await listItems('episodes')).toMatchObject([
+  expect(await listSortedItems('episodes')).toMatchObject([
     { stationId: 'youth', audioUrl: 'https://audio.example/First.mp3', durationSec: 2710 },
   ]);
 });
@@ -88,7 +88,7 @@ describe('a sermon that is both in the podcast and in a CSV file', () => {
 
     await importCsv('sermons', csv);
 
-    expect(await listItems('sermons')).toHaveLength(1);
+    expect(await listSortedItems('sermons')).toHaveLength(1);
   });
 
   test('is stored once when the file comes first', async () => {
@@ -96,6 +96,6 @@ describe('a sermon that is both in the podcast and in a CSV file', () => {
 
     await importBulletin();
 
-    expect(await listItems('sermons')).toHaveLength(1);
+    expect(await listSortedItems('sermons')).toHaveLength(1);
   });
 });
