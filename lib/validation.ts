@@ -1,7 +1,6 @@
 import type * as z from 'zod';
 
 import en from '@/constants/locales/en';
-
 import { i18n } from './i18n';
 
 type Reason = keyof typeof en.validation.reasons;
@@ -11,7 +10,7 @@ function isReason(value: unknown): value is Reason {
 }
 
 /**
- * A zod error map that words an issue in the user's language. A refinement selects its message
+ * A zod error map that translates an issue for display. A refinement selects its message
  * with `params: { reason }`, where `reason` is a key of `validation.reasons`.
  */
 export function translateIssue(issue: z.core.$ZodRawIssue): string {

@@ -3,7 +3,6 @@ import { FormProvider } from 'react-hook-form';
 import { Button, Text } from '@/components/ui';
 import { emailFormSchema } from '@/domain/account/forms';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
-
 import { AccountError } from './AccountError';
 import { EmailField } from './CredentialFields';
 
@@ -24,7 +23,10 @@ export function EmailForm({
   onSubmit,
 }: EmailFormProps) {
   const form = useValidatedForm(emailFormSchema, { email: initialEmail });
-  const submitForm = form.handleSubmit(({ email }) => onSubmit(email));
+  const submitForm = form.handleSubmit(({ email }) => {
+    // The keyboard's return key stays enabled while the button is busy.
+    if (!mutation?.isPending) onSubmit(email);
+  });
 
   return (
     <FormProvider {...form}>

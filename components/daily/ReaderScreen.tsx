@@ -4,7 +4,6 @@ import { ScreenScrollView, StackScreen } from '@/components/navigation';
 import { ReadingSizeButton } from '@/components/settings/ReadingSizeButton';
 import { OfflineBanner, SkeletonText } from '@/components/ui';
 import type { DailyEntryQuery } from '@/hooks/daily/useDailyEntry';
-
 import { EntryContent } from './EntryContent';
 import { NoContentState } from './NoContentState';
 
@@ -20,7 +19,7 @@ export function ReaderScreen(props: ComponentProps<typeof StackScreen>) {
   return <StackScreen {...props} actions={<ReadingSizeButton />} />;
 }
 
-/** Stands in for a `ReaderScreen` whose text is loading, absent or not saved. */
+/** Replaces a `ReaderScreen` whose text is loading, absent or not saved. */
 export function ReaderFallback({ title, query, emptyTitle }: ReaderFallbackProps) {
   return (
     <StackScreen title={title}>

@@ -11,7 +11,7 @@ import { CARD_OVERLAP } from './DailyFrame';
 export function VerseCard({ entry }: { entry: DailyEntry }) {
   const { t } = useLocale();
   const { verseText, verseRef, contemplation } = entry;
-  // Without the card, the heading that follows would lie on the gradient.
+  // Without the card, the heading that follows would overlap the gradient.
   if (!verseText && !contemplation) return <View style={styles.spacer} />;
 
   function shareVerse() {

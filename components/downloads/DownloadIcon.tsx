@@ -1,5 +1,3 @@
-import Svg, { Circle } from 'react-native-svg';
-
 import { Icon, ProgressRing } from '@/components/ui';
 import type { ColorToken } from '@/constants/colors';
 import type { DownloadState } from '@/hooks/downloads/useDownload';

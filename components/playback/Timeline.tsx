@@ -26,7 +26,8 @@ export function Timeline({ positionSec, durationSec, onSeek }: TimelineProps) {
   return (
     <View
       accessible
-      role="slider"
+      // On iOS, role="slider" does not set the trait that enables increment and decrement.
+      accessibilityRole="adjustable"
       aria-label={t('playback.position')}
       aria-valuetext={t('playback.positionOfDuration', {
         position: formatPosition(shownSec),

@@ -1,5 +1,4 @@
 import type { PropsWithChildren } from 'react';
-import Svg, { Circle } from 'react-native-svg';
 
 import { SeasonCard } from '@/components/hymns/SeasonCard';
 import { ProgressRing, Text } from '@/components/ui';

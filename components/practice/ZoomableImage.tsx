@@ -83,7 +83,7 @@ export function ZoomableImage({ uri, label, onLoad, onError }: ZoomableImageProp
 }
 
 const styles = StyleSheet.create({
-  // Dark ink on a transparent image needs a light ground in either appearance.
+  // A transparent image with dark lines needs a light background in both themes.
   frame: { flex: 1, backgroundColor: THEMES.light.colors.surface },
   zoomButton: { position: 'absolute', top: spacing.sm, end: spacing.sm },
 });

@@ -1,10 +1,9 @@
 import { ListGroup, ListItem } from '@/components/ui';
 import type { Report } from '@/domain/reports/schemas';
 import { useLocale } from '@/hooks/useLocale';
-
 import { RetractReportItem } from './RetractReportItem';
 
-/** What only the author sees below her report. */
+/** The controls that only the report's author sees. */
 export function AuthorControls({ report }: { report: Report }) {
   const { t } = useLocale();
   if (report.withdrawnAt) return null;

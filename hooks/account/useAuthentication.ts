@@ -41,7 +41,7 @@ export function useSignUp() {
     ...UNCACHED,
     mutationFn: async ({ email, password, ...values }: Credentials & ProfileFormValues) => {
       const profile = { ...values, lang: language };
-      // On a full phone the copy in memory is enough unless the app is also closed halfway.
+      // With full storage the copy in memory suffices, unless the app is also terminated.
       await pendingSignUpStore.updateState(() => ({ email, profile })).catch(() => {});
       await createAuthAccount(auth, { email, password });
       await monitor.waitForProfile();

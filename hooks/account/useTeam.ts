@@ -9,11 +9,11 @@ import {
 } from '@/domain/account/contracts';
 import { userSchema } from '@/domain/account/user';
 import { setMemberBannedContract } from '@/domain/moderation/contracts';
-import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { showToast } from '@/lib/feedback';
 import { callFunction } from '@/lib/firebase/callFunction';
 import { fetchDocuments } from '@/lib/firebase/reads';
 import { ACCOUNT_SCOPE } from '@/lib/queries';
+import { useConfirmedAction } from '../useConfirmedAction';
 import { useLocale } from '../useLocale';
 import { usePagedQuery } from '../usePagedQuery';
 

@@ -1,7 +1,8 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { ImportResult } from '@/domain/imports/contract';
+import { useInvalidateContent } from '@/hooks/editor/useContentItem';
 import { pickCsvFile } from '@/lib/imports/pickCsvFile';
 
 export interface ParsedFile {
@@ -28,7 +29,7 @@ export interface CheckedFile<File = ParsedFile> {
 
 /** Picks a file, checks it with a dry run, and imports it when the editor confirms. */
 export function useCsvImport<File extends ParsedFile>(importer: Importer<File>) {
-  const queryClient = useQueryClient();
+  const invalidateContent = useInvalidateContent();
   const [checkedFile, setCheckedFile] = useState<CheckedFile<File>>();
   const [progress, setProgress] = useState(0);
 
@@ -51,7 +52,7 @@ export function useCsvImport<File extends ParsedFile>(importer: Importer<File>) 
         isImported: true,
       });
     },
-    onSettled: () => void queryClient.invalidateQueries(),
+    onSettled: invalidateContent,
   });
 
   const checkMutation = useMutation({

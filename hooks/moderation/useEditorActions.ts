@@ -11,8 +11,8 @@ import {
   type MessageKey,
 } from '@/domain/moderation/contracts';
 import { callFunction } from '@/lib/firebase/callFunction';
+import { useConfirmedAction } from '../useConfirmedAction';
 import { useLocale } from '../useLocale';
-import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { useModerationQueryKey } from './useFlaggedMessages';
 
 export function useEditorActions() {

@@ -3,9 +3,9 @@ import { flagMessageContract, type MessageKey } from '@/domain/moderation/contra
 import { callFunction } from '@/lib/firebase/callFunction';
 import { deleteOwnMessage } from '@/lib/moderation/deleteOwnMessage';
 import { useRequireMember } from '../account/useRequireMember';
+import { useConfirmedAction } from '../useConfirmedAction';
 import { useLocale } from '../useLocale';
 import { useSaveBlock } from './useBlockedUsers';
-import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 
 /** What any member can do about a message or its author. A guest is asked to sign in first. */
 export function useMemberActions() {

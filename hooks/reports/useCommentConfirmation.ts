@@ -3,12 +3,11 @@ import { useSession } from '@/contexts/SessionContext';
 import { requestConfirmation } from '@/lib/feedback';
 import { assertOnline } from '@/lib/network';
 import { fetchOwnReport } from '@/lib/reports/reads';
-
 import { useLocale } from '../useLocale';
 
 /**
  * Returns the check that precedes each comment: it warns the author of an anonymous report. It
- * rejects when authorship cannot be read, so that no comment of hers is sent without the warning.
+ * rejects when authorship cannot be read, so that the author never comments without the warning.
  */
 export function useCommentConfirmation(reportId: string): () => Promise<boolean> {
   const { t } = useLocale();

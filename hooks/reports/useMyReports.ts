@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { collection, query, where } from 'firebase/firestore';
 import { useStore } from 'zustand';
 
@@ -5,12 +6,12 @@ import { useOutbox } from '@/contexts/OutboxContext';
 import { reportSchema } from '@/domain/reports/schemas';
 import { isAwaitingDelivery } from '@/lib/reports/drafts';
 import { PRIVATE_REPORTS_KEY } from '@/lib/reports/queryKeys';
-
 import { usePagedQuery } from '../usePagedQuery';
 import { useDrafts } from './useDrafts';
 
 /** The user's drafts on the phone and reports on the server, each newest first. */
 export function useMyReports(userId: string | undefined, pageSize?: number) {
+  const isFocused = useIsFocused();
   const localDrafts = useDrafts(userId);
   const sentReports = useStore(useOutbox().activity, (activity) => activity.sentReports);
   const reportsQuery = usePagedQuery({
@@ -23,7 +24,8 @@ export function useMyReports(userId: string | undefined, pageSize?: number) {
     // A saved copy would tie the phone to its owner's anonymous reports.
     isSaved: false,
     staleTime: 0,
-    enabled: userId !== undefined,
+    // A covered screen stays mounted. Enabling its query again fetches the current statuses.
+    enabled: userId !== undefined && isFocused,
   });
 
   // A fetched report replaces the copy that its submission returned.

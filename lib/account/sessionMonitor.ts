@@ -5,7 +5,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { userSchema, type User } from '@/domain/account/user';
 import { parseDocument } from '@/domain/documents';
-
 import { showToast } from '../feedback';
 import { awaitServerResponse } from '../firebase/connection';
 import { i18n } from '../i18n';
@@ -148,7 +147,7 @@ export class SessionMonitor {
     this.store.setState(session, true);
   }
 
-  /** On a full phone the session still works; only the next launch has to wait for the server. */
+  /** With full storage the session still works; only the next launch waits for the server. */
   private saveState<State>(definition: StoreDefinition<State>, state: State): void {
     const store = this.storage.getStore(definition);
     if (store.getState() !== state) store.updateState(() => state).catch(() => {});

@@ -1,7 +1,6 @@
 import { dailyEntrySchema, getDailyEntryId, type DailyEntry } from '@/domain/daily/schemas';
 import type { Language } from '@/domain/fields';
-import { defineDocumentQuery } from '@/lib/queries';
-import type { CachedQueryDefinition } from '../queries';
+import { defineDocumentQuery, type CachedQueryDefinition } from '../queries';
 
 // An entry is large and seldom changes, so it is downloaded again less often than other content.
 const ENTRY_STALE_TIME_MS = 60 * 60_000;

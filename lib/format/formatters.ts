@@ -48,7 +48,9 @@ function createFormatters(language: Language) {
     formatTimeAgo(instant: Date) {
       const now = new Date();
       if (now.getTime() - instant.getTime() < millisecondsInMinute) return t('common.justNow');
-      return shapeDigits(formatDistanceStrict(instant, now, { locale, addSuffix: true }), language);
+      const distance = formatDistanceStrict(instant, now, { locale, addSuffix: true });
+      // The ar-EG locale spells the plural of "minute" colloquially.
+      return shapeDigits(distance.replace('دقايق', 'دقائق'), language);
     },
 
     /** A length rounded to minutes, such as "1 h 38 min". */

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { hymnEntrySchema, type HymnEntry } from '@/domain/hymns/catalogue';
-import { deleteIfExists, getDocumentFile } from '@/lib/media/documentFiles';
+import { deleteIfExists, getDocumentFile } from '../media/documentFiles';
 import type { StoreDefinition } from '../storage/deviceStorage';
 import { decodeValue, encodeValue } from '../storage/envelope';
 import { hymnDetailSchema, type HymnDetail } from './hymnDetail';

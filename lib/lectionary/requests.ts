@@ -8,8 +8,7 @@ import {
   type FillRange,
 } from '@/domain/lectionary/contracts';
 import type { LectionaryFile } from '@/domain/lectionary/parseLectionaryFile';
-import { BATCH_TIMEOUT_MS } from '@/lib/firebase/callFunction';
-import { callFunction } from '../firebase/callFunction';
+import { BATCH_TIMEOUT_MS, callFunction } from '../firebase/callFunction';
 
 type ProgressListener = (fraction: number) => void;
 

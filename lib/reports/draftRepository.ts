@@ -33,7 +33,10 @@ export class DraftRepository {
     try {
       await this.updateDraft(key, { isPickerOpen: true });
       const media = await pickMedia();
-      if (media) await this.replaceMedia(key, media);
+      if (!media) return;
+      // A session that ended while the picker was open has erased the draft.
+      if (this.findDraft(key)) await this.replaceMedia(key, media);
+      else deleteDraftFile(media.fileName);
     } finally {
       await this.updateDraft(key, { isPickerOpen: false });
     }

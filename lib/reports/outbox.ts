@@ -4,12 +4,11 @@ import { createStore } from 'zustand/vanilla';
 import { submitReportContract } from '@/domain/reports/contracts';
 import { REPORT_CONTENT_TYPES } from '@/domain/reports/mediaLimits';
 import { reportFieldsSchema, type Report } from '@/domain/reports/schemas';
-import { subscribeToForeground } from '@/lib/appState';
-import { hasNewLink } from '@/lib/network';
+import { subscribeToForeground } from '../appState';
 import { getErrorReason } from '../errors';
 import { callFunction } from '../firebase/callFunction';
 import { FileMissingError, UploadCancelledError } from '../media/mediaStore';
-import { networkStore } from '../network';
+import { hasNewLink, networkStore } from '../network';
 import type { Services } from '../services';
 import type { DraftRepository } from './draftRepository';
 import { isAwaitingDelivery, type Draft, type DraftKey, type DraftMedia } from './drafts';
@@ -90,7 +89,7 @@ export class Outbox {
     if (draft?.media) this.services.mediaStore.cancel(draft.media.uploadId);
   }
 
-  /** A full phone must not stop a report from leaving it, so the change may stay in memory. */
+  /** Full storage must not prevent a submission, so the change may stay in memory. */
   private async saveProgress(key: DraftKey, changes: Partial<Draft>): Promise<void> {
     if (!this.drafts.findDraft(key)) return;
     await this.drafts.updateDraft(key, changes).catch(() => {});

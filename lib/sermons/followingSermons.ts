@@ -8,8 +8,7 @@ import {
   type Sermon,
 } from '@/domain/sermons/schemas';
 import { getSeriesSortKey } from '@/domain/sermons/sortKeys';
-import { fetchCount, MAX_DOCUMENT_COUNT } from '@/lib/firebase/reads';
-import { fetchDocument, fetchDocuments } from '../firebase/reads';
+import { fetchCount, fetchDocument, fetchDocuments, MAX_DOCUMENT_COUNT } from '../firebase/reads';
 import { FORMATTERS } from '../format/formatters';
 import { i18n } from '../i18n';
 import { buildLocalizedText, type AudioItem } from '../playback/audioItem';

@@ -15,13 +15,12 @@ import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useLocale } from '@/hooks/useLocale';
 import { playCommitHaptic } from '@/lib/feedback';
 import { hasContent, type DraftKey } from '@/lib/reports/drafts';
-
 import { MediaField } from './MediaField';
 import { NameSwitch } from './NameSwitch';
 import { ReportTextFields } from './ReportTextFields';
 import { SubmissionHint } from './SubmissionHint';
 
-/** The composer's screen for one draft. Its children stand above the fields. */
+/** The composer's screen for one draft. `children` are rendered above the fields. */
 export function DraftEditor({ draftKey, children }: PropsWithChildren<{ draftKey: DraftKey }>) {
   const { t } = useLocale();
   const { isBanned } = useSession();

@@ -3,20 +3,24 @@ import { Button, FormError, FormTextField, Sheet } from '@/components/ui';
 import { rejectReportContract } from '@/domain/reports/contracts';
 import { MAX_REJECT_REASON_LENGTH } from '@/domain/reports/schemas';
 import { useReportMutation } from '@/hooks/reports/useReportMutation';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useLocale } from '@/hooks/useLocale';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 
 interface RejectSheetProps {
   reportId: string;
   isOpen: boolean;
+  /** A published report needs no reason, so leaving discards it without a question. */
+  isPublished: boolean;
   onClose(): void;
 }
 
 /** Keeps the typed reason while it is closed. */
-export function RejectSheet({ reportId, isOpen, onClose }: RejectSheetProps) {
+export function RejectSheet({ reportId, isOpen, isPublished, onClose }: RejectSheetProps) {
   const { t } = useLocale();
   const form = useValidatedForm(rejectReportContract.input, { reportId, reason: '' });
   const rejection = useReportMutation(rejectReportContract, t('reports.reject.done'));
+  useDiscardConfirmation(form.formState.isDirty && !rejection.isSubmitted && !isPublished);
 
   return (
     <Sheet

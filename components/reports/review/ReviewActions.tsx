@@ -8,7 +8,6 @@ import { publishReportContract } from '@/domain/reports/contracts';
 import { useReportMutation } from '@/hooks/reports/useReportMutation';
 import { useLocale } from '@/hooks/useLocale';
 import { requestConfirmation } from '@/lib/feedback';
-
 import { RejectSheet } from './RejectSheet';
 
 export function ReviewActions({ reportId }: { reportId: string }) {
@@ -43,7 +42,12 @@ export function ReviewActions({ reportId }: { reportId: string }) {
           style={styles.button}
         />
       </View>
-      <RejectSheet reportId={reportId} isOpen={isRejecting} onClose={() => setIsRejecting(false)} />
+      <RejectSheet
+        reportId={reportId}
+        isOpen={isRejecting}
+        isPublished={publication.isSubmitted}
+        onClose={() => setIsRejecting(false)}
+      />
     </ScreenFooter>
   );
 }

@@ -40,6 +40,10 @@ test('the day on which Cairo has no midnight keeps its date', () => {
   expect(ar.formatDate('2027-04-30', 'full')).toBe('الجمعة ٣٠ أبريل ٢٠٢٧');
 });
 
+test('five minutes ago uses the standard Arabic spelling', () => {
+  expect(ar.formatTimeAgo(new Date(Date.now() - 5 * 60_000))).toBe('منذ ٥ دقائق');
+});
+
 test('two hours ago takes the genitive dual in Arabic', () => {
   expect(ar.formatTimeAgo(new Date(Date.now() - 2 * 3_600_000))).toBe('منذ ساعتين');
 });

@@ -107,7 +107,7 @@ describe('the profile', () => {
     );
   });
 
-  test('stays live when the phone is full', async () => {
+  test('stays live when storage is full', async () => {
     const member = await createMember();
     await openAccountScreen(member);
     setStorageCapacity(0);

@@ -1,10 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { closeApp, launchApp, pressControl, typeText } from '@/test/support/app';
 import { admin, createMember, readDocument } from '@/test/support/backend';
 import { setDeviceLocale } from '@/test/support/fakes/localization';
 import { readAuthMail, submitSignIn } from '@/test/support/fixtures/account';
-import { goOffline, proxy } from '@/test/support/network';
+import { goOffline, proxy, waitForNetworkIdle } from '@/test/support/network';
 
 // The Auth emulator keeps its list of mail between tests, so each test needs its own address.
 function buildCredentials() {
@@ -128,6 +128,24 @@ describe('resetting a password', () => {
     expect(await readAuthMail()).toContainEqual(
       expect.objectContaining({ email, requestType: 'PASSWORD_RESET' }),
     );
+  });
+
+  test('ignores the return key while the request is pending', async () => {
+    const { email } = await createMember();
+    const countMail = async () =>
+      (await readAuthMail()).filter((mail) => mail.email === email).length;
+    await openSignIn();
+    await typeText('E-mail', email);
+    await pressControl('Forgot your password?');
+    await waitForNetworkIdle();
+    proxy.setMode('responsesDropped');
+    await pressControl('Send the link');
+    await waitFor(async () => expect(await countMail()).toBe(1));
+
+    await act(async () => fireEvent(screen.getByLabelText('E-mail'), 'submitEditing'));
+
+    await waitForNetworkIdle();
+    expect(await countMail()).toBe(1);
   });
 
   test('does not reveal that an address has no account', async () => {

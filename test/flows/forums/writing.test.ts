@@ -151,7 +151,7 @@ describe('a reply', () => {
     expect(screen.queryByLabelText('Write a reply')).toBeNull();
   });
 
-  test('a draft that does not fit on the phone can still be sent', async () => {
+  test('a draft that full storage cannot save can still be sent', async () => {
     jest.spyOn(console, 'warn').mockImplementation(() => {});
     await openThread();
     await findInput();

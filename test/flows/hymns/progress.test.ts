@@ -80,7 +80,7 @@ describe('a guest', () => {
     expect(await screen.findByText('1 of 2 memorised')).toBeOnTheScreen();
   });
 
-  test('is told when a full phone cannot save a mark', async () => {
+  test('is told when full storage cannot save a mark', async () => {
     await launchApp(SEASON_ROUTE);
     await findMark(false);
     await waitForNetworkIdle();
@@ -231,7 +231,7 @@ describe('review', () => {
     expect(await screen.findByText('Nothing more to review')).toBeOnTheScreen();
   });
 
-  test('"Practise again" opens the hymn and brings it up the next day', async () => {
+  test('"Practise again" opens the hymn and makes it due the next day', async () => {
     await markAndReturnAfter(1);
     await pressControl('1 hymn to review today');
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
-import { launchApp, openRoute, pressControl } from '@/test/support/app';
+import { launchApp, openRoute, pressControl, restartApp } from '@/test/support/app';
 import { createEditor } from '@/test/support/backend';
 import { setPickedDocument } from '@/test/support/fakes/documentPicker';
 import { listItems, SERMON_HEADER } from '@/test/support/fixtures/content';
@@ -27,6 +27,20 @@ test('the dry run shows a refused row with its reason and stores nothing', async
 
 test('a confirmed import appears in the sermon list', async () => {
   await chooseFile(SERMONS_CSV);
+  await pressControl('Import 1 row');
+  await screen.findByText('Import finished');
+
+  openRoute('/listen?segment=sermons');
+
+  expect(await screen.findByText('The Narrow Gate')).toBeOnTheScreen();
+});
+
+test('an import refreshes a sermon list that was saved before it', async () => {
+  await launchApp('/listen?segment=sermons', { account: await createEditor() });
+  await screen.findByText('No sermons yet');
+  await restartApp('/editor/import');
+  setPickedDocument('sermons.csv', SERMONS_CSV);
+  await pressControl('Choose a CSV file');
   await pressControl('Import 1 row');
   await screen.findByText('Import finished');
 

@@ -214,7 +214,7 @@ describe('the article', () => {
     expect(await screen.findByText('Article not available')).toBeOnTheScreen();
   });
 
-  test('a cut connection is not taken for a deleted article', async () => {
+  test('a cut connection is not reported as a deleted article', async () => {
     proxy.setMode('cut');
 
     await launchApp('/news/bell');

@@ -4,7 +4,6 @@ import { setStorageCapacity } from '@/test/support/fakes/asyncStorage';
 import * as audio from '@/test/support/fakes/audioPlayer';
 import { advancePlayback, getAudioState } from '@/test/support/fakes/audioPlayer';
 import { buildAudioItem, buildLiveItem } from '@/test/support/fixtures/playback';
-
 import {
   controller,
   describeController,
@@ -89,7 +88,7 @@ describeController(() => {
       expect(getAudioState()).toMatchObject({ isPlaying: true, positionSec: 30 });
     });
 
-    test('playback continues when the phone has no room to save the position', async () => {
+    test('playback continues when full storage cannot save the position', async () => {
       setStorageCapacity(0);
       await playItem();
 
@@ -127,7 +126,7 @@ describeController(() => {
       expect(getAudioState().isPlaying).toBe(isPlaying);
     });
 
-    test('a timer that ran out during a pause does not stop the next playback', async () => {
+    test('a timer that expired during a pause does not stop the next playback', async () => {
       await playItem();
       controller.setSleepTimer(createMinutesTimer(5, Date.now()));
       controller.pause();

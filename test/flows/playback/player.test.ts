@@ -106,7 +106,7 @@ describe('the full player', () => {
     expect(await screen.findByText('Stream unavailable')).toBeOnTheScreen();
   });
 
-  test('Retry plays a stream that has come back', async () => {
+  test('Retry plays a stream that has recovered', async () => {
     setAudioSource(buildAudioItem().url, { outcome: 'fails' });
     await openPlayer();
     await screen.findByText('Stream unavailable');
@@ -139,7 +139,7 @@ describe('the mini player', () => {
     await pressControl('Close the player');
   });
 
-  test('the language toggle relabels it and the lock screen without a break', async () => {
+  test('the language toggle relabels it and the lock screen without interrupting playback', async () => {
     await pressControl('عربي');
 
     expect(screen.getByLabelText('فتح المشغّل: حياة الشكر')).toBeOnTheScreen();
@@ -197,7 +197,7 @@ describe('a series', () => {
 });
 
 describe('Saved', () => {
-  test('it explains itself when nothing is saved', async () => {
+  test('it shows its empty state when nothing is saved', async () => {
     await launchApp(SAVED_ROUTE);
 
     expect(screen.getByText('Nothing saved yet')).toBeOnTheScreen();

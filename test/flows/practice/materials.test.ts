@@ -86,7 +86,7 @@ test('a hymn whose map cannot be downloaded is not shown as saved', async () => 
   ).toBeOnTheScreen();
 });
 
-test('a full phone says that the hymn was not saved', async () => {
+test('saving a hymn with full storage shows an error', async () => {
   await openPractice();
   setDiskCapacity(0);
 

@@ -39,6 +39,14 @@ describe('the radio list', () => {
     expect(screen.UNSAFE_getByProps({ role: 'progressbar' }).props['aria-valuenow']).toBe(50);
   });
 
+  test("shows the show on air when Intl rejects the device's time zone", async () => {
+    setDeviceLocale({ timeZone: 'GMT+02:00' });
+
+    await launchApp('/listen');
+
+    expect(await screen.findByText('Morning Praises')).toBeOnTheScreen();
+  });
+
   test('changes to the next show when the slot ends', async () => {
     await launchApp('/listen');
     await screen.findByText('Morning Praises');

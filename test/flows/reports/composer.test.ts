@@ -1,5 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { getDocumentFile } from '@/lib/media/documentFiles';
+import { DraftRepository } from '@/lib/reports/draftRepository';
+import { DRAFTS_STORE } from '@/lib/reports/drafts';
+import { DeviceStorage } from '@/lib/storage/deviceStorage';
 import { launchApp, pressControl, restartApp, typeText } from '@/test/support/app';
 import { createMember } from '@/test/support/backend';
 import {
@@ -116,6 +120,20 @@ describe('saving', () => {
 
     expect(await screen.findByText(/Couldn't save on this phone/)).toBeOnTheScreen();
     expect(screen.queryByText('Saved')).toBeNull();
+  });
+
+  test('a photo picked after the session has ended leaves no draft or file', async () => {
+    const drafts = new DraftRepository(new DeviceStorage(new Map()).getStore(DRAFTS_STORE));
+    const fileName = 'reports/photo.jpg';
+
+    await drafts.attachPickedMedia({ id: 'draft', userId: 'mariam' }, async () => {
+      await drafts.deleteAllDrafts();
+      getDocumentFile(fileName).create({ intermediates: true });
+      return { type: 'photo', fileName, byteCount: 0, uploadId: 'upload' };
+    });
+
+    expect(drafts.listDrafts('mariam')).toEqual([]);
+    expect(getDocumentFile(fileName).exists).toBe(false);
   });
 
   test('a photo is recovered when Android ends the app behind the camera', async () => {

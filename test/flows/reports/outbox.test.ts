@@ -116,7 +116,7 @@ test('at the daily limit the file is not uploaded', async () => {
   expect(putFile).not.toHaveBeenCalled();
 });
 
-test('a report leaves a phone whose storage is full', async () => {
+test('a report is sent when storage is full', async () => {
   await waitForNetworkIdle();
   setStorageCapacity(0);
   await typeText('Church or town', 'Minya');

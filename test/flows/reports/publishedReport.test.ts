@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { withdrawReport } from '@/functions/src/reports/retractReport';
 import { rejectReport } from '@/functions/src/reports/reviewReport';
-import { launchApp, openRoute, pressControl, typeText } from '@/test/support/app';
+import { launchApp, openRoute, pressControl, restartApp, typeText } from '@/test/support/app';
 import { createEditor, createMember } from '@/test/support/backend';
 import { createComment, readMessageTexts } from '@/test/support/fixtures/forums';
 import {
@@ -66,6 +66,17 @@ describe('the editor', () => {
     expect(await screen.findByRole('button', { name: 'Share' })).toBeOnTheScreen();
   });
 
+  test('is asked before leaving discards a typed reject reason', async () => {
+    await openReview();
+    await pressControl('Reject');
+    await typeText('Reason', 'Out of focus');
+    await pressControl('Close');
+
+    await pressControl('Back');
+
+    expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+
   test('is told when another editor decided first', async () => {
     const report = await openReview();
     await rejectReport(serverContext, { reportId: report.id, reason: 'Out of focus' });
@@ -105,6 +116,32 @@ describe('the author', () => {
     expect(await screen.findByText('Published')).toBeOnTheScreen();
   });
 
+  test('sees a new status on returning to Community', async () => {
+    const report = await createSubmittedReport(author);
+    await launchApp('/community', { account: author });
+    await screen.findByText(report.title);
+    await pressControl('Learn', 'tab');
+    await rejectReport(serverContext, { reportId: report.id, reason: 'Out of focus' });
+
+    await pressControl('Community', 'tab');
+
+    expect(await screen.findByText('Rejected')).toBeOnTheScreen();
+  });
+
+  test('does not find a withdrawn report in a list that was saved earlier', async () => {
+    const report = await createPublishedReport(author);
+    await launchApp('/news?section=reports', { account: author });
+    await screen.findByText(report.title);
+    await restartApp(`/reports/${report.id}`);
+    await pressControl('Withdraw report');
+    await pressControl('Withdraw');
+    await screen.findByText('Report withdrawn');
+
+    await restartApp('/news?section=reports');
+
+    expect(await screen.findByText('No reports yet')).toBeOnTheScreen();
+  });
+
   test('can neither share nor comment on a report that is not published', async () => {
     const report = await createSubmittedReport(author);
 
@@ -124,7 +161,7 @@ describe('the author', () => {
     expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
   });
 
-  test('is told when a withdrawal did not go through', async () => {
+  test('is told when a withdrawal fails', async () => {
     await openPublishedReport(author);
     await pressControl('Withdraw report');
     goOffline();
