@@ -39,7 +39,7 @@ export function SwitchItem({ value, onChange, ...itemProps }: SwitchItemProps) {
           ]}
         >
           <View
-            style={[styles.thumb, { backgroundColor: value ? colors.onPrimary : colors.surface }]}
+            style={[styles.thumb, { backgroundColor: value ? colors.onPrimary : colors.textMuted }]}
           />
         </View>
       }

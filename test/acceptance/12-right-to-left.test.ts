@@ -1,13 +1,19 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import ar from '@/constants/locales/ar';
 import { TEST_LOGINS, TEST_PASSWORD } from '@/dev/seed/accounts';
-import { launchApp, openRoute, pressControl, ROUTE_FILES } from '@/test/support/app';
+import {
+  launchApp,
+  openRoute,
+  pressControl,
+  ROUTE_FILES,
+  waitForContent,
+} from '@/test/support/app';
 import { admin, backendAddress } from '@/test/support/backend';
 
 const ROUTE_PATTERNS = ROUTE_FILES.filter((file) => !file.endsWith('_layout.tsx')).map(
@@ -85,7 +91,7 @@ test('with the Arabic setting every screen opens right to left', async () => {
   for (const path of await resolveRoutePaths()) {
     act(() => router.dismissTo('/community'));
     openRoute(path);
-    await waitFor(() => expect(screen.queryAllByLabelText(ar.common.loading)).toHaveLength(0));
+    await waitForContent(ar.common.loading);
 
     expect(describeScreen(path)).toEqual({
       path,

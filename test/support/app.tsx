@@ -74,10 +74,16 @@ export function openRoute(location) {
 
 /** Waits for an enabled control with this accessible name and presses it. */
 export async function pressControl(name, role = 'button') {
-  await waitFor(() => screen.getByRole(role, { name, disabled: false }));
+  await screen.findByRole(role, { name, disabled: false });
   fireEvent.press(screen.getByRole(role, { name }));
 }
 
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Waits until no skeleton is left on the screen. */
+export function waitForContent(loadingLabel = 'Loading') {
+  // A failed matcher on elements prints their whole fiber tree, which takes seconds.
+  return waitFor(() => expect(screen.queryAllByLabelText(loadingLabel).length).toBe(0));
 }

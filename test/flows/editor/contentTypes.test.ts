@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { toLocalIsoDate } from '@/domain/calendar/isoDate';
-import { closeApp, launchApp, pressControl, typeText } from '@/test/support/app';
+import { closeApp, launchApp, pressControl, typeText, waitForContent } from '@/test/support/app';
 import { createEditor, mediaOrigin, saveContent } from '@/test/support/backend';
 import { storedTexts } from '@/test/support/fakes/asyncStorage';
 import { listItems } from '@/test/support/fixtures/content';
@@ -140,7 +140,9 @@ test.each(CASES)(
       await pressControl(option);
     }
     await saveWithTitle('First title');
-const { id } = (await listItems(contentType)).find((item) => item.id !== EXISTING_CONTENT[contentType]?.id);
+    const { id } = (await listItems(contentType)).find(
+      (item) => item.id !== EXISTING_CONTENT[contentType]?.id,
+    );
     await openAsGuest(id);
     expect(await screen.findAllByText('First title')).not.toHaveLength(0);
 
@@ -155,7 +157,7 @@ const { id } = (await listItems(contentType)).find((item) => item.id !== EXISTIN
     await pressControl('Delete');
     await screen.findByText('Deleted');
     await openAsGuest(id);
-    await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0));
+    await waitForContent();
     await waitForNetworkIdle();
     expect(screen.queryByText('Second title')).not.toBeOnTheScreen();
   },
