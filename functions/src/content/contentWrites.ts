@@ -22,6 +22,11 @@ const PROJECTIONS: { [Type in ContentType]?: Projection<ContentItem<Type>> } = {
 /** A feed would import a deleted item of these types again, so its id is remembered. */
 const FEED_CONTENT_TYPES: ContentType[] = ['newsItems', 'sermons', 'episodes'];
 
+/** The document whose presence keeps feeds from importing the item with `id`. */
+export function getTombstonePath(contentType: ContentType, id: string): string {
+  return `deletedContent/${contentType}_${id}`;
+}
+
 function listItemWrites(
   contentType: ContentType,
   { before, after }: ContentChange<ContentRecord>,
@@ -33,7 +38,7 @@ function listItemWrites(
   if (FEED_CONTENT_TYPES.includes(contentType)) {
     writes.push({
       operation: 'set',
-      path: `deletedContent/${contentType}_${before.id}`,
+      path: getTombstonePath(contentType, before.id),
       data: { deletedAt: new Date() },
     });
   }

@@ -4,7 +4,7 @@ import { splitIntoChunks } from '@/domain/collections';
 import { getContentSchema, type ContentInput } from '@/domain/content/contentTypes';
 
 import { loadKeyDirectory } from '../content/contentKeys';
-import { stageChanges } from '../content/contentWrites';
+import { getTombstonePath, stageChanges } from '../content/contentWrites';
 import { readContent } from '../content/writeContent';
 
 // Fifty articles of the greatest length stay under Firestore's 10 MiB a commit.
@@ -21,27 +21,34 @@ export async function filterNewItems<Item extends { id: string }>(
 ): Promise<Item[]> {
   if (items.length === 0) return [];
 
-  const listPaths = ({ id }: Item) => [
-    `${contentType}/${id}`,
-    `deletedContent/${contentType}_${id}`,
-  ];
+  const listPaths = ({ id }: Item) => [`${contentType}/${id}`, getTombstonePath(contentType, id)];
   const references = items.flatMap(listPaths).map((path) => firestore.doc(path));
   const snapshots = await (transaction ?? firestore).getAll(...references, { fieldMask: [] });
   const storedPaths = new Set(snapshots.filter(({ exists }) => exists).map(({ ref }) => ref.path));
   return items.filter((item) => !listPaths(item).some((path) => storedPaths.has(path)));
 }
 
-/** Leaves out the `items` that a CSV file or a form has already added under another id. */
-export async function omitCataloguedAudio<Item extends { audioUrl: string }>(
+/**
+ * Leaves out the `items` that a CSV file or a form has already added under another id. Each gets a
+ * tombstone, so that it stays out after an editor changes or deletes that other item.
+ */
+export async function discardCataloguedAudio<Item extends { id: string; audioUrl: string }>(
   firestore: Firestore,
   contentType: 'sermons' | 'episodes',
   items: Item[],
 ): Promise<Item[]> {
   const listCandidateIds = await loadKeyDirectory(firestore, contentType, items);
   const storedItems = await readContent(firestore, contentType, items.flatMap(listCandidateIds));
-  return items.filter((item) =>
-    listCandidateIds(item).every((id) => storedItems.get(id)?.audioUrl !== item.audioUrl),
+  const isCatalogued = (item: Item) =>
+    listCandidateIds(item).some((id) => storedItems.get(id)?.audioUrl === item.audioUrl);
+
+  const tombstonePaths = items
+    .filter(isCatalogued)
+    .map(({ id }) => getTombstonePath(contentType, id));
+  await Promise.all(
+    tombstonePaths.map((path) => firestore.doc(path).set({ deletedAt: new Date() })),
   );
+  return items.filter((item) => !isCatalogued(item));
 }
 
 /**

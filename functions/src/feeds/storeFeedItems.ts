@@ -8,7 +8,7 @@ import { toWallClock } from '@/domain/timeZone';
 import type { ServerContext } from '../serverContext';
 import type { IdentifiedFeedItem } from './assignItemIds';
 import { FeedError } from './feedError';
-import { createNewContent, filterNewItems, omitCataloguedAudio } from './newContent';
+import { createNewContent, discardCataloguedAudio, filterNewItems } from './newContent';
 import { getDurationSec, sortInSeriesOrder } from './podcastItems';
 
 type AudioFeedItem = IdentifiedFeedItem & { audioUrl: string };
@@ -61,7 +61,7 @@ async function storeSermons(firestore: Firestore, feed: Feed, items: AudioFeedIt
     durationSec: getDurationSec(item),
     publishedAt: toWallClock(getPublishedAt(item), feed.timeZone).isoDate,
   }));
-  const newSermons = await omitCataloguedAudio(firestore, 'sermons', sermons);
+  const newSermons = await discardCataloguedAudio(firestore, 'sermons', sermons);
   const lastSeriesIndex = await fetchLastSeriesIndex(firestore, seriesId);
   return createNewContent(
     firestore,
@@ -71,13 +71,14 @@ async function storeSermons(firestore: Firestore, feed: Feed, items: AudioFeedIt
 }
 
 async function storeEpisodes(firestore: Firestore, feed: Feed, items: AudioFeedItem[]) {
-  const episodes = items.map((item) => ({
+  const newItems = await filterNewItems(firestore, 'episodes', items);
+  const episodes = newItems.map((item) => ({
     ...item,
     stationId: getRequiredSetting(feed, 'stationId'),
     durationSec: getDurationSec(item),
     airedAt: getPublishedAt(item),
   }));
-  const newEpisodes = await omitCataloguedAudio(firestore, 'episodes', episodes);
+  const newEpisodes = await discardCataloguedAudio(firestore, 'episodes', episodes);
   return createNewContent(firestore, 'episodes', newEpisodes);
 }
 

@@ -1,4 +1,5 @@
-import { mediaOrigin, saveContent } from '@/test/support/backend';
+import { deleteContent } from '@/functions/src/content/writeContent';
+import { admin, mediaOrigin, saveContent } from '@/test/support/backend';
 import { importCsv, SERMON_HEADER } from '@/test/support/fixtures/content';
 import { buildArticleXml, buildEpisodeXml, buildRss } from '@/test/support/fixtures/feeds';
 
@@ -89,6 +90,18 @@ describe('a sermon that is both in the podcast and in a CSV file', () => {
     await importCsv('sermons', csv);
 
     expect(await listSortedItems('sermons')).toHaveLength(1);
+  });
+
+  test('does not come back from the podcast after an editor deletes it', async () => {
+    await importCsv('sermons', csv);
+    await importBulletin();
+    const [{ id }] = await listSortedItems('sermons');
+    await deleteContent(admin.firestore, 'sermons', [id]);
+    await publishFeed(buildRss(SECOND_EPISODE, FIRST_EPISODE), SERMON_SETTINGS);
+
+    await importBulletin();
+
+    expect(await listSortedItems('sermons')).toMatchObject([{ title: 'Second' }]);
   });
 
   test('is stored once when the file comes first', async () => {
