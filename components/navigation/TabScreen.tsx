@@ -16,7 +16,7 @@ import { ScreenFrame } from './ScreenFrame';
 
 const TITLE_FADE_DISTANCE = 52;
 // "Community" is 194 points wide as a title and 145 as a headline; the rest of the bar takes 157.
-const MIN_WINDOW_WIDTH_FOR_TITLE = 360;
+const MAX_NARROW_WINDOW_WIDTH = 360;
 
 interface TabScreenProps {
   title: string;
@@ -37,19 +37,26 @@ export function TabScreen({ title, accessory, children }: PropsWithChildren<TabS
     [fadeProgress],
   );
 
+  // On a narrow phone a centred title would run under the language toggle.
+  const isNarrow = windowWidth <= MAX_NARROW_WINDOW_WIDTH;
+
   const header = (
     <Header accessory={accessory}>
       <Animated.View
         aria-hidden
         style={[StyleSheet.absoluteFill, styles.smallTitle, smallTitleStyle]}
       >
-        <Text variant="bodyStrong" align="center" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        <Text
+          variant="bodyStrong"
+          align={isNarrow ? 'start' : 'center'}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        >
           {title}
         </Text>
       </Animated.View>
       <Animated.View style={[styles.largeTitle, largeTitleStyle]}>
         <Text
-          variant={windowWidth < MIN_WINDOW_WIDTH_FOR_TITLE ? 'headline' : 'title'}
+          variant={isNarrow ? 'headline' : 'title'}
           role="heading"
           numberOfLines={1}
           maxFontSizeMultiplier={1}

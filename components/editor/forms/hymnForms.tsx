@@ -1,4 +1,9 @@
+import { useWatch } from 'react-hook-form';
+
+import { Banner } from '@/components/ui';
 import { CHURCH_SEASONS } from '@/domain/calendar/churchSeason';
+import type { Hymn } from '@/domain/hymns/schemas';
+import { alignVerses } from '@/domain/hymns/verses';
 import { useLocale } from '@/hooks/useLocale';
 
 import {
@@ -33,6 +38,17 @@ export const seasonForm: ContentForm = {
   },
 };
 
+function VerseCountNotice() {
+  const { t } = useLocale();
+  const { textCoptic = '', textAr = '', textEn = '' } = useWatch<Hymn>();
+  const isAligned = alignVerses({ textCoptic, textAr, textEn }).every((verse) => verse.verseNumber);
+  return (
+    !isAligned && (
+      <Banner icon="information-circle-outline" title={t('editor.form.unequalVerses')} />
+    )
+  );
+}
+
 export const hymnForm: ContentForm = {
   icon: 'musical-notes-outline',
   createDefaults: () => ({ inCourse: true }),
@@ -42,6 +58,7 @@ export const hymnForm: ContentForm = {
       <ReferenceField name="seasonId" target="seasons" />
       <CopticField />
       <TranslatedFields name="text" multiline />
+      <VerseCountNotice />
       <AddressField name="mapUrl" uploadTypes={['image/', 'application/pdf']} />
       <NumberField name="sortOrder" />
       <SwitchField name="inCourse" />
