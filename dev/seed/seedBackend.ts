@@ -2,7 +2,6 @@ import type { BackendAddress } from '../backend/address';
 import { seedAccounts } from './accounts';
 import { seedContact } from './contact';
 import { seedDaily } from './daily';
-import { seedEditor } from './editor';
 import { seedForums } from './forums';
 import { seedHymns } from './hymns';
 import { seedNews } from './news';
@@ -23,7 +22,6 @@ const SEED_STEPS = [
   seedForums,
   seedReports,
   seedContact,
-  seedEditor,
 ];
 
 /** Fills empty emulators with an invented publisher's content, dated relative to today. */

@@ -6,7 +6,7 @@ import { refusalSchema } from './refusal';
 
 const itemSchema = z.looseObject({ id: idSchema });
 
-export const saveItemCallable = {
+export const saveItemContract = {
   name: 'saveItem',
   input: z.object({
     contentType: contentTypeSchema,
@@ -31,7 +31,7 @@ export type Usage = z.infer<typeof usageSchema>;
 
 export const itemKeySchema = z.object({ contentType: contentTypeSchema, id: idSchema });
 
-export const deleteItemCallable = {
+export const deleteItemContract = {
   name: 'deleteItem',
   input: itemKeySchema,
   /** The item was deleted when `usages` is empty. */

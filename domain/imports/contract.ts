@@ -27,7 +27,7 @@ export const importResultSchema = z.object({
 });
 export type ImportResult = z.infer<typeof importResultSchema>;
 
-export const importRowsCallable = {
+export const importRowsContract = {
   name: 'importRows',
   input: z.object({
     contentType: contentTypeSchema,
@@ -36,4 +36,4 @@ export const importRowsCallable = {
   }),
   output: importResultSchema,
 };
-export type ImportRequest = z.infer<typeof importRowsCallable.input>;
+export type ImportRequest = z.infer<typeof importRowsContract.input>;

@@ -13,7 +13,7 @@ export function parseNumber(text: string): number {
   if (GROUPED_THOUSANDS.test(digits) || DOT_GROUPED_WITH_DECIMALS.test(digits)) {
     digits = digits.replace(/\D(?=\d{3})/g, '');
   }
-  if (!/^[+-]?\d+([.,٫]\d+)?$/.test(digits)) throw new RefusalError('invalid');
+  if (!/^[+-]?\d+([.,٫]\d+)?(E[+-]\d\d)?$/.test(digits)) throw new RefusalError('invalid');
   return Number(digits.replace(/[,٫]/, '.'));
 }
 

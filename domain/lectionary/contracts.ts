@@ -50,7 +50,7 @@ function createBatchSchema(
   });
 }
 
-export const importLectionaryBatchCallable = {
+export const importLectionaryBatchContract = {
   name: 'importLectionaryBatch',
   input: z.discriminatedUnion('fileType', [
     createBatchSchema(['books'], z.array(bookRowSchema)),
@@ -61,7 +61,7 @@ export const importLectionaryBatchCallable = {
   output: importResultSchema,
 };
 
-export const fillDailyEntriesCallable = {
+export const fillDailyEntriesContract = {
   name: 'fillDailyEntries',
   input: z.object({
     startDate: calendarDateSchema,
@@ -69,5 +69,5 @@ export const fillDailyEntriesCallable = {
   }),
   output: z.object({ changedDayCount: z.int() }),
 };
-export type FillRange = z.infer<typeof fillDailyEntriesCallable.input>;
-export type FillResult = z.infer<typeof fillDailyEntriesCallable.output>;
+export type FillRange = z.infer<typeof fillDailyEntriesContract.input>;
+export type FillResult = z.infer<typeof fillDailyEntriesContract.output>;

@@ -7,7 +7,7 @@ import {
   type ContentRecord,
   type ContentType,
 } from '@/domain/content/contentTypes';
-import { deleteItemCallable, saveItemCallable } from '@/domain/content/contract';
+import { deleteItemContract, saveItemContract } from '@/domain/content/contract';
 import { callFunction } from '@/lib/firebase/callFunction';
 import { fetchDocument } from '@/lib/firebase/reads';
 import { ACCOUNT_SCOPE } from '@/lib/queries';
@@ -37,7 +37,7 @@ export function useSaveItem(contentType: ContentType) {
   const { functions } = useServices();
   return useMutation({
     mutationFn: (request: { item: ContentRecord; baseItem: ContentRecord | null }) =>
-      callFunction(functions, saveItemCallable, { contentType, ...request }),
+      callFunction(functions, saveItemContract, { contentType, ...request }),
     onSuccess: useInvalidateContent(),
   });
 }
@@ -45,7 +45,7 @@ export function useSaveItem(contentType: ContentType) {
 export function useDeleteItem(contentType: ContentType) {
   const { functions } = useServices();
   return useMutation({
-    mutationFn: (id: string) => callFunction(functions, deleteItemCallable, { contentType, id }),
+    mutationFn: (id: string) => callFunction(functions, deleteItemContract, { contentType, id }),
     onSuccess: useInvalidateContent(),
   });
 }

@@ -1,6 +1,6 @@
 import { useServices } from '@/contexts/ServicesContext';
 import type { ContentType } from '@/domain/content/contentTypes';
-import { importRowsCallable } from '@/domain/imports/contract';
+import { importRowsContract } from '@/domain/imports/contract';
 import { parseImportFile } from '@/domain/imports/parseImportFile';
 import { runImport, selectPendingRows } from '@/domain/imports/runImport';
 import { BATCH_TIMEOUT_MS, callFunction } from '@/lib/firebase/callFunction';
@@ -14,7 +14,7 @@ export function useCatalogueImport(contentType: ContentType) {
       runImport(file, {
         isDryRun,
         sendBatch: (request) =>
-          callFunction(functions, importRowsCallable, request, BATCH_TIMEOUT_MS),
+          callFunction(functions, importRowsContract, request, BATCH_TIMEOUT_MS),
         onProgress: (sentRowCount, rowCount) => onProgress(sentRowCount / rowCount),
       }),
     selectPendingRows,

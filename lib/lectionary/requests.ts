@@ -3,8 +3,8 @@ import type { Functions } from 'firebase/functions';
 import { toLocalIsoDate } from '@/domain/calendar/isoDate';
 import { fillInBatches, getComingRange, importInBatches } from '@/domain/lectionary/batches';
 import {
-  fillDailyEntriesCallable,
-  importLectionaryBatchCallable,
+  fillDailyEntriesContract,
+  importLectionaryBatchContract,
   type FillRange,
 } from '@/domain/lectionary/contracts';
 import type { LectionaryFile } from '@/domain/lectionary/parseLectionaryFile';
@@ -15,7 +15,7 @@ type ProgressListener = (fraction: number) => void;
 export function requestFill(functions: Functions, range: FillRange, onProgress?: ProgressListener) {
   return fillInBatches(range, {
     sendBatch: (batch) =>
-      callFunction(functions, fillDailyEntriesCallable, batch, BATCH_TIMEOUT_MS),
+      callFunction(functions, fillDailyEntriesContract, batch, BATCH_TIMEOUT_MS),
     onProgress,
   });
 }
@@ -29,7 +29,7 @@ export async function sendLectionaryFile(
 ) {
   const result = await importInBatches(file, isDryRun, {
     sendBatch: (batch) =>
-      callFunction(functions, importLectionaryBatchCallable, batch, BATCH_TIMEOUT_MS),
+      callFunction(functions, importLectionaryBatchContract, batch, BATCH_TIMEOUT_MS),
     onProgress,
   });
   if (!isDryRun) await requestFill(functions, getComingRange(toLocalIsoDate(new Date())));

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import {
   Button,
   FormError,
+  NextPageButton,
   OptionSheet,
   QueryContent,
   SearchField,
@@ -75,9 +76,7 @@ export function ReferenceSheet({
           )
         }
       </QueryContent>
-      {query.hasNextPage && (
-        <Button variant="secondary" label={t('common.showMore')} onPress={query.fetchNextPage} />
-      )}
+      <NextPageButton query={query} />
       <FormError message={saveMutation.error && t(getErrorMessageKey(saveMutation.error))} />
       {isAddable && isNewName && (
         <Button

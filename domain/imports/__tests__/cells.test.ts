@@ -95,6 +95,7 @@ test.each([
   '2710.0',
   '2710,0',
   '2.710,0',
+  '2.710E+03',
 ])('the duration %s is 2710 seconds', (cell) => {
   expect(parseSeconds(cell)).toBe(2710);
 });

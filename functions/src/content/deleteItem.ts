@@ -2,7 +2,7 @@ import { HttpsError } from 'firebase-functions/https';
 import type * as z from 'zod';
 
 import { getContentSchema } from '@/domain/content/contentTypes';
-import type { deleteItemCallable, Usage } from '@/domain/content/contract';
+import type { deleteItemContract, Usage } from '@/domain/content/contract';
 import { getItemTitles } from '@/domain/content/editorEntry';
 import { REFERENCES, type Reference } from '@/domain/content/references';
 import { isPublishedReport } from '@/domain/content/validateItem';
@@ -15,7 +15,7 @@ import { deleteContent } from './writeContent';
 /** Deletes an item with its parts, unless other items refer to it. */
 export async function deleteItem(
   { firestore }: ServerContext,
-  { contentType, id }: z.output<typeof deleteItemCallable.input>,
+  { contentType, id }: z.output<typeof deleteItemContract.input>,
 ): Promise<{ usages: Usage[] }> {
   const references = REFERENCES.filter(({ target }) => target === contentType);
   const buildReferrerQuery = ({ source, field }: Reference) =>

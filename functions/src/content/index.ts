@@ -1,5 +1,5 @@
-import { deleteItemCallable, saveItemCallable } from '@/domain/content/contract';
-import { importRowsCallable } from '@/domain/imports/contract';
+import { deleteItemContract, saveItemContract } from '@/domain/content/contract';
+import { importRowsContract } from '@/domain/imports/contract';
 
 import { authorizeEditor, defineCallable } from '../callables';
 import type { GetContext } from '../serverContext';
@@ -12,8 +12,8 @@ const WRITE_OPTIONS = { timeoutSeconds: 300 };
 
 export function createContentFunctions(getContext: GetContext) {
   return {
-    ...defineCallable(getContext, saveItemCallable, authorizeEditor, saveItem, WRITE_OPTIONS),
-    ...defineCallable(getContext, deleteItemCallable, authorizeEditor, deleteItem),
-    ...defineCallable(getContext, importRowsCallable, authorizeEditor, importRows, WRITE_OPTIONS),
+    ...defineCallable(getContext, saveItemContract, authorizeEditor, saveItem, WRITE_OPTIONS),
+    ...defineCallable(getContext, deleteItemContract, authorizeEditor, deleteItem),
+    ...defineCallable(getContext, importRowsContract, authorizeEditor, importRows, WRITE_OPTIONS),
   };
 }

@@ -6,7 +6,7 @@ import {
   type ContentRecord,
   type ContentType,
 } from '@/domain/content/contentTypes';
-import type { saveItemCallable } from '@/domain/content/contract';
+import type { saveItemContract } from '@/domain/content/contract';
 import { listReferencesFrom } from '@/domain/content/references';
 import { RefusalError } from '@/domain/content/refusal';
 import { validateItem } from '@/domain/content/validateItem';
@@ -17,8 +17,8 @@ import { getServerFields, haveSameContent } from './compareItems';
 import { stageChanges } from './contentWrites';
 import { createOverlapCheck } from './scheduleOverlaps';
 
-type SaveRequest = z.output<typeof saveItemCallable.input>;
-type SaveResult = z.output<typeof saveItemCallable.output>;
+type SaveRequest = z.output<typeof saveItemContract.input>;
+type SaveResult = z.output<typeof saveItemContract.output>;
 
 async function assertReferencesExist(
   firestore: Firestore,

@@ -1,8 +1,8 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import {
-  fillDailyEntriesCallable,
-  importLectionaryBatchCallable,
+  fillDailyEntriesContract,
+  importLectionaryBatchContract,
 } from '@/domain/lectionary/contracts';
 
 import { authorizeEditor, defineCallable } from '../callables';
@@ -14,11 +14,11 @@ export function createDailyFunctions(getContext: GetContext) {
   return {
     ...defineCallable(
       getContext,
-      importLectionaryBatchCallable,
+      importLectionaryBatchContract,
       authorizeEditor,
       importLectionaryBatch,
     ),
-    ...defineCallable(getContext, fillDailyEntriesCallable, authorizeEditor, fillDailyEntries),
+    ...defineCallable(getContext, fillDailyEntriesContract, authorizeEditor, fillDailyEntries),
     fillComingDays: onSchedule({ schedule: 'every day 01:00', timeoutSeconds: 300 }, async () => {
       await fillComingDays(getContext());
     }),

@@ -1,5 +1,5 @@
-import { deleteItemCallable, saveItemCallable } from '@/domain/content/contract';
-import { importRowsCallable } from '@/domain/imports/contract';
+import { deleteItemContract, saveItemContract } from '@/domain/content/contract';
+import { importRowsContract } from '@/domain/imports/contract';
 import { deleteItem } from '@/functions/src/content/deleteItem';
 import { saveItem } from '@/functions/src/content/saveItem';
 import {
@@ -53,9 +53,9 @@ async function saveSermon() {
 }
 
 describe.each([
-  { contract: saveItemCallable, input: { contentType: 'topics', item: TOPIC, baseItem: null } },
-  { contract: deleteItemCallable, input: { contentType: 'topics', id: 'prayer' } },
-  { contract: importRowsCallable, input: { contentType: 'topics', rows: [], isDryRun: false } },
+  { contract: saveItemContract, input: { contentType: 'topics', item: TOPIC, baseItem: null } },
+  { contract: deleteItemContract, input: { contentType: 'topics', id: 'prayer' } },
+  { contract: importRowsContract, input: { contentType: 'topics', rows: [], isDryRun: false } },
 ])('$contract.name', ({ contract, input }) => {
   test('accepts an editor', async () => {
     await expect(callAs(await createEditor(), contract, input)).resolves.toBeDefined();

@@ -1,8 +1,8 @@
 import { toCopticDate } from '@/domain/calendar/copticDate';
 import { toLocalIsoDate } from '@/domain/calendar/isoDate';
 import {
-  fillDailyEntriesCallable,
-  importLectionaryBatchCallable,
+  fillDailyEntriesContract,
+  importLectionaryBatchContract,
 } from '@/domain/lectionary/contracts';
 import { importLectionaryFile } from '@/scripts/importLectionary';
 import { admin, createEditor, createMember, readDocument } from '@/test/support/backend';
@@ -89,7 +89,7 @@ test('the command line import fills today', async () => {
 test('the server checks the rows that an editor sends', async () => {
   const request = callAs(
     await createEditor(),
-    importLectionaryBatchCallable,
+    importLectionaryBatchContract,
     buildBatch({ index: 1, text: '' }),
   );
 
@@ -97,8 +97,8 @@ test('the server checks the rows that an editor sends', async () => {
 });
 
 test.each([
-  ['import', importLectionaryBatchCallable, buildBatch({ index: 1, text: 'A' })],
-  ['fill days', fillDailyEntriesCallable, { startDate: ANNUAL_DATE, dayCount: 1 }],
+  ['import', importLectionaryBatchContract, buildBatch({ index: 1, text: 'A' })],
+  ['fill days', fillDailyEntriesContract, { startDate: ANNUAL_DATE, dayCount: 1 }],
 ])('a member cannot %s', async (_action, contract, input) => {
   const request = callAs(await createMember(), contract, input);
 
