@@ -79,7 +79,7 @@ export function ItemForm(props: ItemFormProps) {
 
   return (
     <StackScreen
-      title={storedItem ? t(`content.types.${contentType}`) : t(`editor.newItem.${contentType}`)}
+      title={storedItem ? t('editor.form.edit') : t(`editor.newItem.${contentType}`)}
       actions={
         storedItem && (
           <DeleteItemButton

@@ -9,6 +9,7 @@ import {
   ListItem,
   OfflineBanner,
   OptionSheet,
+  PickerField,
   Section,
   Tag,
   TagRow,
@@ -48,13 +49,13 @@ export function ImportSources({ contentType, onChangeContentType }: ImportSource
     <ScreenScrollView>
       <OfflineBanner />
       <Section title={t('imports.spreadsheet')}>
+        <PickerField
+          label={t('imports.contentType')}
+          valueText={t(`content.types.${contentType}`)}
+          placeholder={t('editor.form.choose')}
+          onPress={() => setIsTypeSheetOpen(true)}
+        />
         <ListGroup>
-          <ListItem
-            icon="albums-outline"
-            title={t(`content.types.${contentType}`)}
-            subtitle={t('imports.contentType')}
-            onPress={() => setIsTypeSheetOpen(true)}
-          />
           <ListItem
             icon="share-outline"
             title={t('imports.shareTemplate')}

@@ -39,7 +39,11 @@ export function SwitchItem({ value, onChange, ...itemProps }: SwitchItemProps) {
           ]}
         >
           <View
-            style={[styles.thumb, { backgroundColor: value ? colors.onPrimary : colors.textMuted }]}
+            style={[
+              styles.thumb,
+              !value && styles.thumbOff,
+              { backgroundColor: value ? colors.onPrimary : colors.textMuted },
+            ]}
           />
         </View>
       }
@@ -50,6 +54,7 @@ export function SwitchItem({ value, onChange, ...itemProps }: SwitchItemProps) {
 const styles = StyleSheet.create({
   track: { width: 51, padding: 2, borderRadius: radius.full },
   trackOn: { alignItems: 'flex-end' },
+  thumbOff: { transform: [{ scale: 0.65 }] },
   thumb: {
     width: 27,
     height: 27,

@@ -9,7 +9,6 @@ import { shapeDigits } from '@/domain/digits';
 import { dateTimeSchema } from '@/domain/fields';
 import { useLocale } from '@/hooks/useLocale';
 
-import { FieldRow } from './ListField';
 import { useItemField, type FieldProps } from './useItemField';
 
 interface DateTimeInputProps {
@@ -60,7 +59,7 @@ export function InstantField(props: FieldProps) {
   const clockTime = format(instant, 'HH:mm');
 
   return (
-    <FieldRow>
+    <>
       <DateTimeInput
         mode="date"
         label={label}
@@ -73,6 +72,6 @@ export function InstantField(props: FieldProps) {
         value={clockTime}
         setValue={(time) => setValue(parseISO(`${isoDate}T${time}`))}
       />
-    </FieldRow>
+    </>
   );
 }

@@ -52,6 +52,7 @@ export function TranslatedFields({
 
 /** Text that is not a number goes to the schema as it is, which then refuses it. */
 export function NumberField({ isTime, ...props }: FieldProps & { isTime?: boolean }) {
+  const { t } = useLocale();
   const { value, setValue, ...field } = useItemField(props);
   const [text, setText] = useState(
     typeof value === 'number' && isTime ? formatSeconds(value) : String(value ?? ''),
@@ -68,7 +69,7 @@ export function NumberField({ isTime, ...props }: FieldProps & { isTime?: boolea
       {...field}
       value={text}
       onChangeText={updateText}
-      placeholder={isTime ? '45:10' : undefined}
+      placeholder={isTime ? t('editor.form.minutesAndSeconds') : undefined}
       keyboardType={isTime ? 'numbers-and-punctuation' : 'number-pad'}
     />
   );

@@ -1,3 +1,4 @@
+import type { ContentRecord } from '@/domain/content/contentTypes';
 import { RefusalError } from '@/domain/content/refusal';
 import { validateItem } from '@/domain/content/validateItem';
 import { idSchema } from '@/domain/fields';
@@ -9,7 +10,7 @@ import { getServerFields, haveSameContent } from './compareItems';
 import { createIdResolver } from './idResolver';
 import { createReferenceResolver, writeMissingItems, type MissingItem } from './referenceResolver';
 import { createOverlapCheck } from './scheduleOverlaps';
-import { readContent, writeContent } from './writeContent';
+import { readContent, replaceItems } from './writeContent';
 
 /** Of several spellings of one name, the first is kept. */
 function deduplicateItems(items: MissingItem[]): MissingItem[] {
@@ -44,21 +45,24 @@ export async function importRows(
   const storedItems = await readContent(firestore, contentType, [...rowNumbersById.keys()]);
   const assertNoOverlap = await createOverlapCheck(firestore, contentType);
   const acceptedRows = convertRows(identifiedRows, refusals, ({ id, fields, ...row }) => {
+    function rebase(storedItem: ContentRecord | undefined) {
+      const input = { ...storedItem, ...fields, ...getServerFields(contentType, storedItem), id };
+      return validateItem(contentType, input, acceptedMediaOrigins);
+    }
     const before = storedItems.get(id);
-    const input = { ...before, ...fields, ...getServerFields(contentType, before), id };
-    const after = validateItem(contentType, input, acceptedMediaOrigins);
+    const after = rebase(before);
     assertNoOverlap(after);
-    return { ...row, before, after };
+    return { ...row, id, before, after, rebase };
   });
 
   const pendingRows = acceptedRows.filter(({ before, after }) => !haveSameContent(before, after));
   const missingItems = deduplicateItems(acceptedRows.flatMap((row) => row.missingItems));
   if (!isDryRun) {
     await writeMissingItems(firestore, missingItems);
-    await writeContent(
+    await replaceItems(
       firestore,
       contentType,
-      pendingRows.map((row) => row.after),
+      pendingRows.map(({ id, after, rebase }) => ({ id, after, rebase })),
     );
   }
   return {

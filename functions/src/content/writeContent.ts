@@ -27,11 +27,19 @@ export async function readContent<Type extends ContentType>(
   return new Map(items.map((item) => [item.id, item]));
 }
 
+interface Replacement<Item> {
+  id: string;
+  /** Missing for an item that is deleted. */
+  after?: Item;
+  /** Computes `after` again from the item as it is stored at the time of the commit. */
+  rebase?(storedItem: Item | undefined): Item;
+}
+
 /** Derived counts depend on the stored item, so it is read in the same transaction. */
-async function replaceItems<Type extends ContentType>(
+export async function replaceItems<Type extends ContentType>(
   firestore: Firestore,
   contentType: Type,
-  replacements: { id: string; after?: ContentItem<Type> }[],
+  replacements: Replacement<ContentItem<Type>>[],
 ): Promise<void> {
   for (const chunk of splitIntoBatches(replacements, COMMIT_LIMITS)) {
     await firestore.runTransaction(async (transaction) => {
@@ -42,7 +50,10 @@ async function replaceItems<Type extends ContentType>(
         transaction,
       );
       const changes = chunk
-        .map(({ id, after }) => ({ before: storedItems.get(id), after }))
+        .map(({ id, after, rebase }) => ({
+          before: storedItems.get(id),
+          after: rebase?.(storedItems.get(id)) ?? after,
+        }))
         .filter(({ before, after }) => before ?? after);
       await stageChanges(firestore, transaction, contentType, changes);
     });

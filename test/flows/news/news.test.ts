@@ -124,7 +124,7 @@ describe('headline lists', () => {
     await saveHeadlines({});
     goOffline();
     await launchApp('/news');
-    await screen.findByText('Not saved yet');
+    await screen.findByText('Not available offline');
 
     goOnline();
 

@@ -185,7 +185,7 @@ describe("the reminder of Saturday's 7:00 show", () => {
 
     await restartAnHourLater();
 
-    await screen.findByText('Not saved yet');
+    await screen.findByText('Not available offline');
     expect(getPendingNotifications()).toHaveLength(26);
   });
 });

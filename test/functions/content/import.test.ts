@@ -103,6 +103,18 @@ test('a column that the file lacks keeps its stored value', async () => {
   ]);
 });
 
+test('an edit that is saved while a batch is being checked is kept', async () => {
+  await saveContent('speakers', [{ id: 'markos', name: 'Markos' }]);
+  jest.spyOn(admin.firestore, 'runTransaction').mockImplementationOnce(async (update) => {
+    await saveContent('speakers', [{ id: 'markos', name: 'Markos', rank: 'bishop' }]);
+    return admin.firestore.runTransaction(update);
+  });
+
+  await importCsv('speakers', 'name,name_ar\nMarkos,مرقس');
+
+  expect(await listItems('speakers')).toMatchObject([{ nameAr: 'مرقس', rank: 'bishop' }]);
+});
+
 test('http media is refused with its row, column and reason', async () => {
   const { refusals } = await importCsv('sermons', SERMON_CSV.replace('https', 'http'));
 

@@ -34,8 +34,9 @@ export default function ContentListScreen() {
       title={title}
       actions={
         <IconButton
-          icon="add"
-          variant="filled"
+          icon="add-circle"
+          color="primary"
+          size={56}
           label={t(`editor.newItem.${contentType}`)}
           onPress={() => router.push(newItemPath)}
         />
