@@ -50,10 +50,10 @@ export function Article({ item }: { item: NewsItem }) {
   );
 }
 
-export function ArticleSkeleton() {
+export function ArticleSkeleton({ pictureHeight = DRAWING_HEIGHT }) {
   return (
     <View style={styles.article}>
-      <Skeleton height={DRAWING_HEIGHT} borderRadius={radius.md} />
+      <Skeleton height={pictureHeight} borderRadius={radius.md} />
       <Skeleton height={28} width="85%" />
       <SkeletonText />
     </View>

@@ -1,10 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { goBack } from '@/components/navigation';
-import { EmptyState, QueryContent, Skeleton, SkeletonText } from '@/components/ui';
-import { radius, spacing } from '@/constants/layout';
+import { ArticleSkeleton } from '@/components/news/Article';
+import { EmptyState, QueryContent } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 
 interface ReportQueryContentProps<Item> {
@@ -15,13 +14,6 @@ interface ReportQueryContentProps<Item> {
 /** One report, or its loading, failed or missing state. */
 export function ReportQueryContent<Item>({ query, children }: ReportQueryContentProps<Item>) {
   const { t } = useLocale();
-  const skeleton = (
-    <View style={styles.skeleton}>
-      <Skeleton height={220} borderRadius={radius.md} />
-      <Skeleton height={28} width="80%" />
-      <SkeletonText lineCount={5} />
-    </View>
-  );
   const missingState = (
     <EmptyState
       icon="eye-off-outline"
@@ -32,12 +24,8 @@ export function ReportQueryContent<Item>({ query, children }: ReportQueryContent
   );
 
   return (
-    <QueryContent query={query} skeleton={skeleton}>
+    <QueryContent query={query} skeleton={<ArticleSkeleton pictureHeight={220} />}>
       {(report) => (report ? children?.(report) : missingState)}
     </QueryContent>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.lg },
-});

@@ -16,13 +16,24 @@ async function readProfile({ email }) {
   return readDocument(`users/${uid}`);
 }
 
+/**
+ * Waits for the reads of the launch. During other reads the Firestore emulator can deliver a new
+ * profile after a newer snapshot that lacks it, and the SDK then ignores the profile as outdated.
+ */
+async function openAccount() {
+  const services = await launchApp('/account');
+  await screen.findByText('No readings for this day', { includeHiddenElements: true });
+  await waitForNetworkIdle();
+  return services;
+}
+
 async function openSignIn() {
-  await launchApp('/account');
+  await openAccount();
   await pressControl('Sign in');
 }
 
 async function fillSignUp({ email, password }) {
-  const services = await launchApp('/account');
+  const services = await openAccount();
   await pressControl('Create an account');
   await typeText('Display name', 'Bishoy');
   await typeText('E-mail', email);
@@ -137,7 +148,6 @@ describe('resetting a password', () => {
     await openSignIn();
     await typeText('E-mail', email);
     await pressControl('Forgot your password?');
-    await waitForNetworkIdle();
     proxy.setMode('responsesDropped');
     await pressControl('Send the link');
     await waitFor(async () => expect(await countMail()).toBe(1));
