@@ -15,7 +15,7 @@ export function MyReportList({ userId }: { userId: string }) {
   const { drafts, reports, reportsQuery } = useMyReports(userId);
   const draftCards = drafts.map((draft) => <DraftCard key={draft.id} draft={draft} />);
 
-  // Below a draft, the list's usual "Not available offline" would read as if the draft were lost.
+  // Sent reports are never saved on the phone, which this state explains.
   if (!isOnline && reports.length === 0) {
     return (
       <ScreenScrollView>

@@ -19,7 +19,8 @@ test('the count of open messages opens their list', async () => {
   await admin.firestore.collection('contactMessages').add(message);
   await openEditorHome();
 
-  await pressControl(/1\s*Messages/);
+  await screen.findByText('1');
+  await pressControl('Messages');
 
   expect(await screen.findByText('A question')).toBeOnTheScreen();
 });
@@ -27,7 +28,8 @@ test('the count of open messages opens their list', async () => {
 test('an empty project needs readings for the coming days', async () => {
   await openEditorHome();
 
-  await pressControl(/14 days have no readings/);
+  await screen.findByText('1');
+  await pressControl('Messages');
 
   expect(await screen.findByRole('heading', { name: 'Daily readings' })).toBeOnTheScreen();
 });

@@ -152,7 +152,7 @@ describe('filters', () => {
     });
 
     test('"Show more" adds the next page', async () => {
-      expect(screen.queryByText('Deacon 31')).toBeNull();
+      expect(screen.queryByText('Deacon 31')).not.toBeOnTheScreen();
 
       await pressControl('Show more');
 
