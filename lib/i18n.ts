@@ -6,8 +6,8 @@ import '@formatjs/intl-pluralrules/locale-data/en.js';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import ar from '@/constants/locales/ar';
-import en from '@/constants/locales/en';
+import ar from '@/constants/locales/ar.json';
+import en from '@/constants/locales/en.json';
 import { languageSchema } from '@/domain/fields';
 
 import { formatNumber } from './format/numbers';

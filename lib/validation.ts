@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 
-import en from '@/constants/locales/en';
+import en from '@/constants/locales/en.json';
 import { i18n } from './i18n';
 
 type Reason = keyof typeof en.validation.reasons;

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button, OfflineBanner, QueryContent, SkeletonRows } from '@/components/ui';
-import { useLocale } from '@/hooks/useLocale';
+import { NextPageButton, OfflineBanner, QueryContent, SkeletonRows } from '@/components/ui';
 import type { PagedQueryResult } from '@/hooks/usePagedQuery';
 
 import { ScreenList, type ScreenListProps } from './ScreenList';
@@ -26,18 +25,9 @@ export function PagedList<Item extends { id: string }>({
   skeleton,
   ...listProps
 }: PagedListProps<Item>) {
-  const { t } = useLocale();
-
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   }
-
-  const nextPageLabel = query.isFetchNextPageError
-    ? t('common.couldNotLoadRetry')
-    : t('common.showMore');
-  const nextPageButton = query.hasNextPage && (
-    <Button variant="secondary" label={nextPageLabel} onPress={loadNextPage} />
-  );
 
   return (
     <ScreenList
@@ -54,7 +44,9 @@ export function PagedList<Item extends { id: string }>({
           {() => empty}
         </QueryContent>
       }
-      footer={query.isFetchingNextPage ? <SkeletonRows rowCount={1} /> : nextPageButton}
+      footer={
+        query.isFetchingNextPage ? <SkeletonRows rowCount={1} /> : <NextPageButton query={query} />
+      }
       onEndReached={loadNextPage}
       onRefresh={query.refetch}
     />

@@ -1,5 +1,5 @@
-import ar from '../locales/ar';
-import en from '../locales/en';
+import ar from '../locales/ar.json';
+import en from '../locales/en.json';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 

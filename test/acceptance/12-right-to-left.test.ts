@@ -5,7 +5,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import ar from '@/constants/locales/ar';
+import ar from '@/constants/locales/ar.json';
 import { TEST_LOGINS, TEST_PASSWORD } from '@/dev/seed/accounts';
 import {
   launchApp,

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 
-import type en from '@/constants/locales/en';
+import type en from '@/constants/locales/en.json';
 import { useLocale } from '@/hooks/useLocale';
 
 export type FieldName = keyof typeof en.editor.fields;
