@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths, type DownloadProgress } from 'expo-file-system';
 
+import { deleteIfExists } from '@/lib/media/documentFiles';
 import { getItemKey } from '@/lib/playback/audioItem';
 
 import type { DownloadFailure, DownloadItem, DownloadRecord } from './downloadRecords';
@@ -35,16 +36,12 @@ function getDownloadedFile(fileName: string): File {
   return new File(getDownloadsDirectory(), fileName);
 }
 
-function deleteIfPresent(file: File): void {
-  if (file.exists) file.delete();
-}
-
 export function hasDownloadedFile(fileName: string): boolean {
   return getDownloadedFile(fileName).exists;
 }
 
 export function deleteDownloadedFile(fileName: string): void {
-  deleteIfPresent(getDownloadedFile(fileName));
+  deleteIfExists(getDownloadedFile(fileName));
 }
 
 /** Deletes files whose record was cancelled, lost with corrupt storage or never written. */
@@ -56,7 +53,7 @@ export function deleteUnlistedFiles(records: DownloadRecord[]): void {
 }
 
 export function deletePartialFile(): void {
-  deleteIfPresent(getPartialFile());
+  deleteIfExists(getPartialFile());
 }
 
 function readHeader(file: File): Uint8Array {

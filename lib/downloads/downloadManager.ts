@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { showToast } from '@/lib/feedback';
+import { showStorageFullToast, showToast } from '@/lib/feedback';
 import { i18n } from '@/lib/i18n';
 import { networkStore } from '@/lib/network';
 import type { AudioItem, ItemReference } from '@/lib/playback/audioItem';
@@ -122,7 +122,7 @@ export class DownloadManager {
   }
 
   private updateRecords(update: (records: DownloadRecord[]) => DownloadRecord[]): void {
-    this.recordsStore.updateState(update).catch(() => showToast(i18n.t('common.storageFull')));
+    this.recordsStore.updateState(update).catch(showStorageFullToast);
   }
 
   private handleNetworkChange(): void {
