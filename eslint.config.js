@@ -69,7 +69,11 @@ module.exports = defineConfig([
       ],
       'no-restricted-imports': [
         'error',
-        { name: 'date-fns', allowTypeImports: true, message: 'Import by path, such as date-fns/format.' },
+        {
+          name: 'date-fns',
+          allowTypeImports: true,
+          message: 'Import by path, such as date-fns/format.',
+        },
         { name: 'date-fns/locale', message: 'Import by path, such as date-fns/locale/ar.' },
         { name: '@expo/vector-icons', message: 'Use Icon from components/ui.' },
       ],
