@@ -33,7 +33,7 @@ function ReadingHeading({ reading }: { reading: Reading }) {
   return (
     <View style={styles.heading}>
       <CardLabel label={reading.label} />
-      <Text variant="section" role="heading">
+      <Text variant="section" role="heading" isResizable>
         {reading.ref}
       </Text>
       {!reading.text && (

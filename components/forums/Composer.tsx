@@ -90,7 +90,7 @@ export function Composer(props: ComposerProps) {
   const inputRef = useRef<NativeTextInput>(null);
 
   return (
-    <ScreenFooter style={[styles.footer, { borderColor: colors.border }]}>
+    <ScreenFooter>
       {status === 'loading' && <Skeleton height={COMPOSER_HEIGHT} borderRadius={radius.md} />}
       {status === 'guest' && (
         <Touchable
@@ -112,7 +112,6 @@ export function Composer(props: ComposerProps) {
 }
 
 const styles = StyleSheet.create({
-  footer: { borderTopWidth: 1 },
   fill: { flex: 1 },
   inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   input: { minHeight: COMPOSER_HEIGHT - 2, maxHeight: 140, paddingVertical: INPUT_PADDING },

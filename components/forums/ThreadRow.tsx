@@ -8,7 +8,7 @@ import type { Thread } from '@/domain/forums/schemas';
 import { useAuthorName } from '@/hooks/account/useAuthorName';
 import { useLocale } from '@/hooks/useLocale';
 
-/** `action` replaces the reply count. */
+/** `action` replaces the reply count and the avatar, which leaves the title its width. */
 export function ThreadRow({ thread, action }: { thread: Thread; action?: ReactNode }) {
   const { t, formatNumber, formatTimeAgo, joinDetails } = useLocale();
   const authorName = useAuthorName(thread.userId);
@@ -22,7 +22,9 @@ export function ThreadRow({ thread, action }: { thread: Thread; action?: ReactNo
       titleLineCount={3}
       subtitle={subtitle}
       aria-label={joinDetails(thread.title, subtitle, replyCountLabel)}
-      leading={<Avatar id={thread.userId ?? thread.id} name={thread.userId && authorName} />}
+      leading={
+        !action && <Avatar id={thread.userId ?? thread.id} name={thread.userId && authorName} />
+      }
       trailing={
         !action &&
         thread.replyCount > 0 && (

@@ -16,6 +16,7 @@ export function HymnEncyclopedia() {
       <View style={styles.searchField}>
         <SearchField
           label={t('hymns.search.label')}
+          placeholder={t('hymns.search.placeholder')}
           value={searchText}
           onChangeText={setSearchText}
         />

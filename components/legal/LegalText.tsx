@@ -14,7 +14,7 @@ export function LegalText({ document }: { document: LegalDocument }) {
         </Text>
       </Card>
       {document.sections.map(({ heading, paragraphs, listItems }) => (
-        <Section key={heading} title={heading}>
+        <Section key={heading} title={heading} isResizable>
           {paragraphs?.map((paragraph) => (
             <Text key={paragraph} isResizable selectable>
               {paragraph}

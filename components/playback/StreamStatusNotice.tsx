@@ -55,7 +55,7 @@ export function StreamStatusNotice({
   return (
     <ThemeScope name="dark">
       <View style={[StyleSheet.absoluteFill, styles.overlay, styles.interrupted]}>
-        <Icon name={icon} size={32} color="accent" />
+        <Icon name={icon} size={24} color="accent" />
         <View accessible role="alert" aria-live="polite">
           <Text variant="bodyStrong" align="center" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
             {title}
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.sm,
   },
   loading: { backgroundColor: THEMES.dark.colors.backdrop, pointerEvents: 'none' },
   interrupted: { backgroundColor: THEMES.dark.colors.background },

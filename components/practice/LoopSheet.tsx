@@ -12,7 +12,7 @@ import {
   Sheet,
   Text,
 } from '@/components/ui';
-import { spacing } from '@/constants/layout';
+import { LEFT_TO_RIGHT, spacing } from '@/constants/layout';
 import { useAudioController } from '@/contexts/PlaybackContext';
 import type { LoopSegment } from '@/domain/hymns/schemas';
 import { getSegmentKey, MIN_SEGMENT_DURATION_SEC } from '@/domain/practice/segments';
@@ -124,5 +124,6 @@ export function LoopSheet({ player, onClose }: { player: SegmentPlayer; onClose(
 }
 
 const styles = StyleSheet.create({
-  boundaries: { flexDirection: 'row', gap: spacing.sm },
+  // The start and the end have the order of the timeline, which is never mirrored.
+  boundaries: { ...LEFT_TO_RIGHT, flexDirection: 'row', gap: spacing.sm },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Text } from '@/components/ui';
+import { spacing } from '@/constants/layout';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
 import { useStoredValue } from '@/contexts/StorageContext';
 import { useItemStatus } from '@/hooks/playback/usePlayback';
@@ -50,5 +51,5 @@ export function LoopSummary({ player }: { player: SegmentPlayer }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1 },
+  summary: { flex: 1, marginEnd: spacing.xs },
 });

@@ -40,9 +40,7 @@ export function PlayerPanel({ detail, player }: PlayerPanelProps) {
   }
 
   return (
-    <ScreenFooter
-      style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.border }]}
-    >
+    <ScreenFooter style={[styles.panel, { backgroundColor: colors.surface }]}>
       <StreamStatusNotice status={status} onRetry={() => controller.resume()} />
       <View style={styles.row}>
         <LoopSummary player={player} />
@@ -71,7 +69,6 @@ const styles = StyleSheet.create({
   panel: {
     gap: spacing.xs,
     paddingTop: spacing.md,
-    borderTopWidth: 1,
     borderTopStartRadius: radius.xl,
     borderTopEndRadius: radius.xl,
     boxShadow: '0 -4px 16px rgba(0, 0, 0, 0.08)',

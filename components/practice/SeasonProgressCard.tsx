@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { SeasonCard } from '@/components/hymns/SeasonCard';
 import { ProgressRing, Text } from '@/components/ui';
@@ -7,8 +8,12 @@ import { getLocalizedName } from '@/domain/localization';
 import { useSeasonProgress } from '@/hooks/hymns/useHymnProgress';
 import { useLocale } from '@/hooks/useLocale';
 
+/** In a narrower window the large ring would wrap the label of the card's button. */
+const MIN_WIDTH_FOR_LARGE_RING = 360;
+
 function MemorisedRing({ season }: { season: SeasonSummary }) {
   const { t } = useLocale();
+  const { width } = useWindowDimensions();
   const progress = useSeasonProgress(season);
   const fraction = progress.memorisedCount / Math.max(1, progress.totalCount);
 
@@ -17,7 +22,7 @@ function MemorisedRing({ season }: { season: SeasonSummary }) {
       accessible
       aria-label={t('practice.memorisedCount', progress)}
       fraction={fraction}
-      size={84}
+      size={width >= MIN_WIDTH_FOR_LARGE_RING ? 84 : 64}
       strokeWidth={6}
       color="accent"
       trackColor="surfaceMuted"

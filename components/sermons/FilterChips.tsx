@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui';
-import { spacing } from '@/constants/layout';
 import { getLocalizedName } from '@/domain/localization';
 import { SERMON_FACETS, type FilterEntry, type SermonFacet } from '@/domain/sermons/schemas';
 import { useLocale } from '@/hooks/useLocale';
@@ -58,5 +57,5 @@ export function FilterChips({ filters, onChange }: FilterChipsProps) {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -29,19 +29,21 @@ export function Banner({ icon, title, message, tone = 'notice', action }: Banner
       style={[styles.banner, { backgroundColor: colors[background], borderColor: colors.border }]}
     >
       <Icon name={icon} size={20} color={foreground} />
-      <View accessible role="alert" aria-live="polite" style={styles.texts}>
-        <Text variant="label" color={foreground}>
-          {title}
-        </Text>
-        {Boolean(message) && <Text variant="caption">{message}</Text>}
-      </View>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="label" align="end" style={styles.actionLabel}>
-            {action.label}
+      <View style={styles.content}>
+        <View accessible role="alert" aria-live="polite" style={styles.texts}>
+          <Text variant="label" color={foreground}>
+            {title}
           </Text>
-        </Touchable>
-      )}
+          {Boolean(message) && <Text variant="caption">{message}</Text>}
+        </View>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="label" style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -56,7 +58,15 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     borderWidth: 1,
   },
-  texts: { flex: 1, paddingVertical: spacing.sm },
-  action: { justifyContent: 'center', maxWidth: '35%' },
+  // The action moves below the texts when it would leave them less than their flexBasis.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: spacing.sm },
+  action: { justifyContent: 'center', maxWidth: '100%' },
   actionLabel: { textDecorationLine: 'underline' },
 });

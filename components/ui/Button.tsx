@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  regular: { minHeight: 50, paddingHorizontal: spacing.xxl, borderRadius: radius.md },
+  regular: { minHeight: 50, paddingHorizontal: spacing.md, borderRadius: radius.md },
   compact: { paddingHorizontal: spacing.lg, borderRadius: radius.xl },
   label: { flexShrink: 1 },
 });

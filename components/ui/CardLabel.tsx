@@ -20,6 +20,7 @@ export function CardLabel({ label }: { label: string }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  bar: { width: 3, height: 13, borderRadius: 2 },
+  // The bar grows with the text: at the height of a letter it reads as the Arabic digit one.
+  bar: { alignSelf: 'stretch', width: 3, marginVertical: 2, borderRadius: 2 },
   label: { flexShrink: 1 },
 });

@@ -43,7 +43,7 @@ export function Chip({
       aria-selected={isSelected}
       style={styles.target}
     >
-      <View style={[styles.chip, fill]}>
+      <View style={[styles.chip, trailingIcon && styles.chipWithTrailingIcon, fill]}>
         {icon && <Icon name={icon} size={16} color={foreground} />}
         <Text variant="label" color={foreground} numberOfLines={1} style={styles.label}>
           {label}
@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     borderWidth: 1,
   },
+  chipWithTrailingIcon: { gap: spacing.xs, paddingStart: spacing.md, paddingEnd: 10 },
   label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },
   rowContent: {

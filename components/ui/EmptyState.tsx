@@ -33,5 +33,5 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', padding: spacing.xxl },
-  action: { minWidth: 170, marginTop: spacing.sm },
+  action: { minWidth: 170, marginTop: spacing.sm, paddingHorizontal: spacing.xxl },
 });

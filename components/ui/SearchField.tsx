@@ -9,13 +9,14 @@ import { TextInput } from './TextField';
 const MAX_QUERY_LENGTH = 200;
 
 interface SearchFieldProps {
-  /** The placeholder, also read by screen readers. */
+  /** Read by screen readers, and the default of `placeholder`. */
   label: string;
+  placeholder?: string;
   value: string;
   onChangeText(value: string): void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+export function SearchField({ label, placeholder = label, value, onChangeText }: SearchFieldProps) {
   const { t } = useLocale();
   // Inside a Portal, `value` arrives one commit after the keystroke. React Native would write the
   // stale value to the native input, which moves the caret and ends the keyboard's composition.
@@ -35,7 +36,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
     <TextInput
       role="searchbox"
       label={label}
-      placeholder={label}
+      placeholder={placeholder}
       value={text}
       onChangeText={updateText}
       maxLength={MAX_QUERY_LENGTH}

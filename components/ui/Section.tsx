@@ -8,14 +8,16 @@ import { Touchable } from './Touchable';
 
 interface SectionProps {
   title: string;
+  /** Applies the user's reading text size to `title`. */
+  isResizable?: boolean;
   action?: { label: string; onPress(): void };
 }
 
-export function Section({ title, action, children }: PropsWithChildren<SectionProps>) {
+export function Section({ title, isResizable, action, children }: PropsWithChildren<SectionProps>) {
   return (
     <View>
       <View style={styles.header}>
-        <Text variant="section" role="heading" style={styles.title}>
+        <Text variant="section" role="heading" isResizable={isResizable} style={styles.title}>
           {title}
         </Text>
         {action && (

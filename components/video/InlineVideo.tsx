@@ -26,7 +26,8 @@ export function InlineVideo({ uri, title, posterUrl }: InlineVideoProps) {
   if (startedUri === uri) return <StartedVideo uri={uri} title={title} />;
   return (
     <Touchable aria-label={t('playback.playItem', { title })} onPress={() => setStartedUri(uri)}>
-      <Artwork id={uri} gradient="annual" imageUrl={posterUrl} style={styles.frame}>
+      {/* `icon` replaces the cross, which would protrude from behind the play button. */}
+      <Artwork id={uri} gradient="annual" icon="play" imageUrl={posterUrl} style={styles.frame}>
         <View style={styles.playIcon}>
           <Icon name="play" size={28} color="onPrimary" />
         </View>

@@ -36,11 +36,14 @@ function scaleText(page: Page, fontScale: number) {
   return page.evaluate(
     ([scale, barScale, headerBottom]) => {
       for (const element of document.querySelectorAll<HTMLElement>('[style*="line-height"]')) {
-        const isInBar =
-          element.closest('[role=tablist]') || element.getBoundingClientRect().top < headerBottom;
+        const { top } = element.getBoundingClientRect();
+        const isInBar = element.closest('[role=tablist]') || (top >= 0 && top < headerBottom);
         const factor = isInBar ? barScale : scale;
         element.style.fontSize = `${parseFloat(element.style.fontSize) * factor}px`;
         element.style.lineHeight = `${parseFloat(element.style.lineHeight) * factor}px`;
+      }
+      for (const input of document.querySelectorAll<HTMLElement>('input, textarea')) {
+        input.style.fontSize = `${parseFloat(getComputedStyle(input).fontSize) * scale}px`;
       }
     },
     [fontScale, BAR_MAX_FONT_SCALE, SAFE_AREA_INSETS.top + 50] as const,
