@@ -1,8 +1,13 @@
 import type { Day } from 'date-fns';
-import { millisecondsInMinute } from 'date-fns/constants';
+import {
+  secondsInDay,
+  secondsInHour,
+  secondsInMinute,
+  secondsInMonth,
+  secondsInYear,
+} from 'date-fns/constants';
 import { format } from 'date-fns/format';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { arEG } from 'date-fns/locale/ar-EG';
+import { ar } from 'date-fns/locale/ar';
 import { enGB } from 'date-fns/locale/en-GB';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -11,7 +16,7 @@ import type { Language } from '@/domain/fields';
 import { i18n } from '../i18n';
 import { formatNumber, formatPosition } from './numbers';
 
-const DATE_LOCALES = { ar: arEG, en: enGB };
+const DATE_LOCALES = { ar, en: enGB };
 
 const DATE_PATTERNS = {
   full: 'EEEE d MMMM y',
@@ -23,6 +28,14 @@ const DATE_PATTERNS = {
 
 // The mark makes each part keep its order when a part in the other script stands beside it.
 const DIRECTION_MARKS = { ar: '\u200F', en: '' };
+
+const ELAPSED_TIME_UNITS = [
+  { name: 'years', lengthSec: secondsInYear },
+  { name: 'months', lengthSec: secondsInMonth },
+  { name: 'days', lengthSec: secondsInDay },
+  { name: 'hours', lengthSec: secondsInHour },
+  { name: 'minutes', lengthSec: secondsInMinute },
+] as const;
 
 const MEGABYTE = 1_000_000;
 
@@ -45,12 +58,12 @@ function createFormatters(language: Language) {
     /** Sunday is 0. */
     formatWeekday: (weekday: number) => locale.localize.day(weekday as Day),
 
+    /** The Arabic locales of date-fns put the counted noun in the wrong case. */
     formatTimeAgo(instant: Date) {
-      const now = new Date();
-      if (now.getTime() - instant.getTime() < millisecondsInMinute) return t('common.justNow');
-      const distance = formatDistanceStrict(instant, now, { locale, addSuffix: true });
-      // The ar-EG locale spells the plural of "minute" colloquially.
-      return shapeDigits(distance.replace('دقايق', 'دقائق'), language);
+      const elapsedSec = (Date.now() - instant.getTime()) / 1000;
+      const unit = ELAPSED_TIME_UNITS.find(({ lengthSec }) => elapsedSec >= lengthSec);
+      if (!unit) return t('common.justNow');
+      return t(`common.timeAgo.${unit.name}`, { count: Math.floor(elapsedSec / unit.lengthSec) });
     },
 
     /** A length rounded to minutes, such as "1 h 38 min". */

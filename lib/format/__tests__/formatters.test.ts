@@ -40,10 +40,10 @@ test('the day on which Cairo has no midnight keeps its date', () => {
   expect(ar.formatDate('2027-04-30', 'full')).toBe('الجمعة ٣٠ أبريل ٢٠٢٧');
 });
 
-test('five minutes ago uses the standard Arabic spelling', () => {
-  expect(ar.formatTimeAgo(new Date(Date.now() - 5 * 60_000))).toBe('منذ ٥ دقائق');
-});
-
-test('two hours ago takes the genitive dual in Arabic', () => {
-  expect(ar.formatTimeAgo(new Date(Date.now() - 2 * 3_600_000))).toBe('منذ ساعتين');
+test.each([
+  [5, 'منذ ٥ دقائق'],
+  [2 * 60, 'منذ ساعتين'],
+  [12 * 24 * 60, 'منذ ١٢ يومًا'],
+])('%i minutes ago in Arabic is %s', (minutes, expected) => {
+  expect(ar.formatTimeAgo(new Date(Date.now() - minutes * 60_000))).toBe(expected);
 });
