@@ -18,7 +18,8 @@ interface Index {
  * Fields that are never sorted by or compared as a range. The emulator also reports queries that
  * have only equality filters, which Firestore answers by merging single-field indexes.
  */
-const EQUALITY_ONLY_FIELD = /^(tokens\..+|\w+Id|contentType|topic)$/;
+const EQUALITY_ONLY_FIELD =
+  /^(tokens\..+|\w+Id|id|contentType|facet|topic|hidden|is[A-Z]\w+|source|stage|status|withdrawnAt)$/;
 
 function describeIndex({ collectionGroup, queryScope, fields }: Index): string {
   const fieldTexts = fields.map(
