@@ -110,6 +110,7 @@ describe('the profile', () => {
   test('stays live when storage is full', async () => {
     const member = await createMember();
     await openAccountScreen(member);
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
     setStorageCapacity(0);
 
     await admin.firestore.doc(`users/${member.id}`).update({ bannedAt: new Date() });
