@@ -35,7 +35,7 @@ export function RecorderCard({ recorder, maxDurationSec }: RecorderCardProps) {
           })}
         </Text>
       </View>
-      <View style={[styles.row, styles.transport]}>
+      <View style={[styles.row, styles.transport, LEFT_TO_RIGHT]}>
         <IconButton
           icon="stop"
           variant="filled"
@@ -54,5 +54,5 @@ export function RecorderCard({ recorder, maxDurationSec }: RecorderCardProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1 },
-  transport: { ...LEFT_TO_RIGHT, gap: spacing.md },
+  transport: { gap: spacing.md },
 });

@@ -17,7 +17,7 @@ interface WaveformProps {
 export function Waveform({ levels, fraction }: WaveformProps) {
   const { colors } = useTheme();
   return (
-    <View aria-hidden style={styles.waveform}>
+    <View aria-hidden style={[styles.waveform, LEFT_TO_RIGHT]}>
       {Array.from({ length: WAVEFORM_BAR_COUNT }, (_, index) => (
         <View
           key={index}
@@ -37,7 +37,6 @@ export function Waveform({ levels, fraction }: WaveformProps) {
 
 const styles = StyleSheet.create({
   waveform: {
-    ...LEFT_TO_RIGHT,
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',

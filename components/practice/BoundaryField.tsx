@@ -23,7 +23,7 @@ export function BoundaryField({ boundary, player, valueSec, onChange }: Boundary
 
   return (
     <Card isHighlighted={!isUnset} style={styles.field}>
-      <View style={styles.stepper}>
+      <View style={[styles.stepper, LEFT_TO_RIGHT]}>
         <IconButton
           icon="remove"
           label={t(`practice.loop.${boundary}.earlier`)}
@@ -59,7 +59,7 @@ export function BoundaryField({ boundary, player, valueSec, onChange }: Boundary
 
 const styles = StyleSheet.create({
   field: { flex: 1, gap: 0, padding: 0 },
-  stepper: { ...LEFT_TO_RIGHT, flexDirection: 'row', alignItems: 'center' },
+  stepper: { flexDirection: 'row', alignItems: 'center' },
   value: { flex: 1 },
   button: { marginHorizontal: spacing.sm, marginBottom: spacing.sm },
 });

@@ -101,7 +101,7 @@ export function LoopSheet({ player, onClose }: { player: SegmentPlayer; onClose(
       <StreamStatusNotice status={status} onRetry={() => controller.resume()} />
       <RecordingTimeline player={player} />
       <SkipTransport player={player} />
-      <View style={styles.boundaries}>
+      <View style={[styles.boundaries, LEFT_TO_RIGHT]}>
         <BoundaryField
           boundary="start"
           player={player}
@@ -125,5 +125,5 @@ export function LoopSheet({ player, onClose }: { player: SegmentPlayer; onClose(
 
 const styles = StyleSheet.create({
   // The start and the end have the order of the timeline, which is never mirrored.
-  boundaries: { ...LEFT_TO_RIGHT, flexDirection: 'row', gap: spacing.sm },
+  boundaries: { flexDirection: 'row', gap: spacing.sm },
 });

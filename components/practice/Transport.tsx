@@ -32,7 +32,7 @@ export function SkipTransport({ player }: TransportProps) {
   const { t } = useLocale();
   const skipBy = (offsetSec: number) => player.seekTo(player.getPositionSec() + offsetSec);
   return (
-    <View style={styles.transport}>
+    <View style={[styles.transport, LEFT_TO_RIGHT]}>
       <IconButton
         icon="play-back"
         label={t('practice.skipBack')}
@@ -57,7 +57,7 @@ export function SegmentTransport({ player }: TransportProps) {
   const index = segments.findIndex((segment) => isSameSegment(segment, currentSegment));
 
   return (
-    <View style={styles.transport}>
+    <View style={[styles.transport, LEFT_TO_RIGHT]}>
       <IconButton
         icon="play-skip-back"
         label={t('practice.previousPart')}
@@ -76,7 +76,6 @@ export function SegmentTransport({ player }: TransportProps) {
 
 const styles = StyleSheet.create({
   transport: {
-    ...LEFT_TO_RIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'center',

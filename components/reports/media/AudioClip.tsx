@@ -51,7 +51,7 @@ export function AudioClip({ uri, durationSec = 0, levels = [], action }: AudioCl
 
   return (
     <>
-      <Card style={styles.card}>
+      <Card style={[styles.card, LEFT_TO_RIGHT]}>
         <PlayButton item={item} />
         <Touchable
           aria-label={t('reports.media.seek')}
@@ -76,7 +76,6 @@ export function AudioClip({ uri, durationSec = 0, levels = [], action }: AudioCl
 
 const styles = StyleSheet.create({
   card: {
-    ...LEFT_TO_RIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 0,
