@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { signOut } from 'firebase/auth';
 
-import { launchApp, pressControl, restartApp, typeText } from '@/test/support/app';
+import { closeApp, launchApp, pressControl, restartApp, typeText } from '@/test/support/app';
 import { admin, createMember } from '@/test/support/backend';
 import { setStorageCapacity, storedTexts } from '@/test/support/fakes/asyncStorage';
 import { submitSignIn } from '@/test/support/fixtures/account';
@@ -100,6 +100,7 @@ describe('a reply', () => {
   test.each([
     ['offline', goOffline],
     ['over a cut connection', () => proxy.setMode('cut')],
+    ['over a stalled connection', () => proxy.setMode('stalled')],
   ])('a send %s keeps the text', async (_title, breakConnection) => {
     await openThread();
     await findInput();
@@ -109,6 +110,19 @@ describe('a reply', () => {
 
     expect(await screen.findByText('No connection')).toBeOnTheScreen();
     expect(await findInput()).toHaveDisplayValue('Start by ear.');
+  });
+
+  test('closing the app while it is being sent keeps its text', async () => {
+    await openThread();
+    await findInput();
+    proxy.setMode('stalled');
+    await sendReply('Start by ear.');
+    await closeApp();
+    proxy.setMode('open');
+
+    await launchApp(`/threads/${thread.id}`);
+
+    expect(await screen.findByDisplayValue('Start by ear.')).toBeOnTheScreen();
   });
 
   test('a retry after a lost response and a restart stores no duplicate', async () => {
